@@ -1,0 +1,27 @@
+import { createApiClient } from '../core/api/apiClient';
+import type { AppConfig } from '../core/config/appConfig';
+import type { DeviceServices } from '../core/device/deviceServices';
+import { createSettingsStore } from '../features/settings/application/settingsStore';
+import { createQueryClient } from './queryClient';
+
+export interface AppEnvironment {
+  device: DeviceServices;
+  config: AppConfig;
+}
+
+export type Services = ReturnType<typeof createServices>;
+
+/** Builds the app's object graph without side effects. The background task uses it too. */
+export function createServices({ device, config }: AppEnvironment) {
+  const api = createApiClient({ config, clock: device.clock });
+  const queryClient = createQueryClient();
+  const settings = createSettingsStore(device.storage);
+
+  return {
+    device,
+    config,
+    api,
+    queryClient,
+    settings,
+  };
+}
