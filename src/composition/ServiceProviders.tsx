@@ -7,15 +7,18 @@ import { DeviceProvider } from '../core/device/DeviceContext';
 import { SettingsProvider } from '../features/settings/application/SettingsContext';
 import type { Services } from './createServices';
 
-export function ServiceProviders({ services, children }: PropsWithChildren<{ services: Services }>) {
+export function ServiceProviders({
+  services,
+  children,
+}: PropsWithChildren<{ services: Services }>) {
   return (
     <DeviceProvider value={services.device}>
       <ConfigProvider value={services.config}>
-        <ApiProvider value={services.api}><QueryClientProvider client={services.queryClient}>
-          <SettingsProvider value={services.settings}>
-            {children}
-          </SettingsProvider>
-        </QueryClientProvider></ApiProvider>
+        <ApiProvider value={services.api}>
+          <QueryClientProvider client={services.queryClient}>
+            <SettingsProvider value={services.settings}>{children}</SettingsProvider>
+          </QueryClientProvider>
+        </ApiProvider>
       </ConfigProvider>
     </DeviceProvider>
   );

@@ -1,0 +1,26 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { registerApp } from '../registerApp';
+import { createAppConfig } from '../src/core/config/appConfig';
+import { createExpoDevice } from '../src/core/device/expo/createExpoDevice';
+import { createPreviewDevice } from './device/createPreviewDevice';
+
+const DEV_SERVER_PORT = 8080;
+const DEMO_PORTAL_URL = 'https://emedien.lindenau.example/';
+
+const isBrowser = Platform.OS === 'web';
+
+/** The dev server runs on the computer that serves the bundle. */
+function getDevServerUrl(): string {
+  const bundleHost = isBrowser ? window.location.host : Constants.expoConfig?.hostUri;
+  return `http://${new URL(`http://${bundleHost ?? 'localhost'}`).hostname}:${DEV_SERVER_PORT}`;
+}
+
+registerApp({
+  device: isBrowser ? createPreviewDevice() : createExpoDevice(),
+  config: createAppConfig({
+    apiUrl: process.env.EXPO_PUBLIC_API_URL ?? getDevServerUrl(),
+    portalUrl: process.env.EXPO_PUBLIC_PORTAL_URL ?? DEMO_PORTAL_URL,
+  }),
+});
