@@ -4,6 +4,7 @@ import type { PropsWithChildren } from 'react';
 import { ApiProvider } from '../core/api/ApiContext';
 import { ConfigProvider } from '../core/config/ConfigContext';
 import { DeviceProvider } from '../core/device/DeviceContext';
+import { AccountsProvider } from '../features/accounts/application/AccountsContext';
 import { SettingsProvider } from '../features/settings/application/SettingsContext';
 import type { Services } from './createServices';
 
@@ -16,7 +17,9 @@ export function ServiceProviders({
       <ConfigProvider value={services.config}>
         <ApiProvider value={services.api}>
           <QueryClientProvider client={services.queryClient}>
-            <SettingsProvider value={services.settings}>{children}</SettingsProvider>
+            <SettingsProvider value={services.settings}>
+              <AccountsProvider value={services.accounts}>{children}</AccountsProvider>
+            </SettingsProvider>
           </QueryClientProvider>
         </ApiProvider>
       </ConfigProvider>

@@ -1,6 +1,7 @@
 import { createApiClient } from '../core/api/apiClient';
 import type { AppConfig } from '../core/config/appConfig';
 import type { DeviceServices } from '../core/device/deviceServices';
+import { createAccountServices } from '../features/accounts/application/accountServices';
 import { createSettingsStore } from '../features/settings/application/settingsStore';
 import { createQueryClient } from './queryClient';
 
@@ -15,6 +16,7 @@ export type Services = ReturnType<typeof createServices>;
 export function createServices({ device, config }: AppEnvironment) {
   const api = createApiClient({ config, clock: device.clock });
   const queryClient = createQueryClient();
+  const accounts = createAccountServices({ api, device });
   const settings = createSettingsStore(device.storage);
 
   return {
@@ -22,6 +24,7 @@ export function createServices({ device, config }: AppEnvironment) {
     config,
     api,
     queryClient,
+    accounts,
     settings,
   };
 }

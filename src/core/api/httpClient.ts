@@ -78,12 +78,17 @@ export function createHttpClient({ config, clock }: HttpClientDependencies) {
     const timeout = new AbortController();
     const cancelTimer = clock.startTimer(() => timeout.abort(), config.requestTimeoutMs);
     try {
-      const response = await fetch(config.apiUrl + request.path + encodeQuery(request.query ?? {}), {
-        method: request.method ?? 'GET',
-        headers: createHeaders(request),
-        body: JSON.stringify(request.body),
-        signal: request.signal ? AbortSignal.any([request.signal, timeout.signal]) : timeout.signal,
-      });
+      const response = await fetch(
+        config.apiUrl + request.path + encodeQuery(request.query ?? {}),
+        {
+          method: request.method ?? 'GET',
+          headers: createHeaders(request),
+          body: JSON.stringify(request.body),
+          signal: request.signal
+            ? AbortSignal.any([request.signal, timeout.signal])
+            : timeout.signal,
+        },
+      );
       return { status: response.status, ok: response.ok, text: await response.text() };
     } catch (cause) {
       // Expo's fetch rejects with the same plain Error for an abort and for a network failure.

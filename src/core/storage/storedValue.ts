@@ -9,7 +9,7 @@ const FORMAT_VERSION = 1;
 const envelopeSchema = z.object({ version: z.number(), value: z.unknown() });
 
 export interface StoredValueOptions<Value> {
-  storage: KeyValueStorage;
+  storage: Pick<KeyValueStorage, 'getItem' | 'setItem' | 'removeItem'>;
   key: string;
   schema: z.ZodType<Value>;
 }
