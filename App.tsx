@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import type { AppEnvironment } from './src/composition/createServices';
 import { ServiceProviders } from './src/composition/ServiceProviders';
 import { useServices } from './src/composition/useServices';
+import { AppShell } from './src/navigation/AppShell';
 
 export function App({ device, config }: AppEnvironment) {
   return (
@@ -27,7 +28,7 @@ function AppContent(environment: AppEnvironment) {
   }
   return (
     <ServiceProviders services={services}>
-      {/* THEME PROVIDER, NAVIGATOR, TOAST HOST */}
+      <AppShell />
     </ServiceProviders>
   );
 }

@@ -5,7 +5,9 @@ import { ApiProvider } from '../core/api/ApiContext';
 import { ConfigProvider } from '../core/config/ConfigContext';
 import { DeviceProvider } from '../core/device/DeviceContext';
 import { AccountsProvider } from '../features/accounts/application/AccountsContext';
+import { LibraryProvider } from '../features/library/application/LibraryContext';
 import { SettingsProvider } from '../features/settings/application/SettingsContext';
+import { WishlistProvider } from '../features/wishlist/application/WishlistContext';
 import type { Services } from './createServices';
 
 export function ServiceProviders({
@@ -18,7 +20,11 @@ export function ServiceProviders({
         <ApiProvider value={services.api}>
           <QueryClientProvider client={services.queryClient}>
             <SettingsProvider value={services.settings}>
-              <AccountsProvider value={services.accounts}>{children}</AccountsProvider>
+              <AccountsProvider value={services.accounts}>
+                <LibraryProvider value={services.library}>
+                  <WishlistProvider value={services.wishlist}>{children}</WishlistProvider>
+                </LibraryProvider>
+              </AccountsProvider>
             </SettingsProvider>
           </QueryClientProvider>
         </ApiProvider>

@@ -2,7 +2,9 @@ import { createApiClient } from '../core/api/apiClient';
 import type { AppConfig } from '../core/config/appConfig';
 import type { DeviceServices } from '../core/device/deviceServices';
 import { createAccountServices } from '../features/accounts/application/accountServices';
+import { createLibraryStore } from '../features/library/application/libraryStore';
 import { createSettingsStore } from '../features/settings/application/settingsStore';
+import { createWishlistService } from '../features/wishlist/application/wishlistService';
 import { createQueryClient } from './queryClient';
 
 export interface AppEnvironment {
@@ -18,6 +20,8 @@ export function createServices({ device, config }: AppEnvironment) {
   const queryClient = createQueryClient();
   const accounts = createAccountServices({ api, device });
   const settings = createSettingsStore(device.storage);
+  const library = createLibraryStore(device.storage);
+  const wishlist = createWishlistService({ api, device });
 
   return {
     device,
@@ -26,5 +30,7 @@ export function createServices({ device, config }: AppEnvironment) {
     queryClient,
     accounts,
     settings,
+    library,
+    wishlist,
   };
 }

@@ -1,0 +1,125 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip as PaperChip } from 'react-native-paper';
+
+import { useDevice } from '../../core/device/DeviceContext';
+import { radii, spacing } from '../../theme/metrics';
+import { typography } from '../../theme/typography';
+import { useColors } from '../../theme/useColors';
+import { AppText } from '../text/AppText';
+import { Icon, type IconName } from '../text/Icon';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  /** A count on the chip's corner, hidden at 0. Name it in `accessibilityLabel`. */
+  badgeCount?: number;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  selected = false,
+  icon,
+  trailingIcon,
+  badgeCount = 0,
+  disabled,
+  accessibilityLabel = label,
+}: ChipProps) {
+  const colors = useColors();
+  const { haptics } = useDevice();
+  const foreground = selected ? 'onPrimary' : 'onSurface';
+
+  return (
+    <View style={[styles.container, disabled && styles.disabled]}>
+      <PaperChip
+        mode="outlined"
+        selected={selected}
+        showSelectedCheck={false}
+        disabled={disabled}
+        accessibilityLabel={accessibilityLabel}
+        icon={icon && (() => <Icon name={icon} size={16} color={foreground} />)}
+        onPress={() => {
+          haptics.play('selection');
+          onPress();
+        }}
+        textStyle={[styles.label, icon && styles.labelAfterIcon, { color: colors[foreground] }]}
+        style={[
+          styles.chip,
+          {
+            backgroundColor: selected ? colors.primary : colors.surface,
+            borderColor: selected ? colors.primary : colors.outlineVariant,
+          },
+        ]}
+      >
+        {label}
+        {trailingIcon && ' '}
+        {trailingIcon && <Icon name={trailingIcon} size={13} color={foreground} />}
+      </PaperChip>
+      <CountBadge count={badgeCount} />
+    </View>
+  );
+}
+
+/** A count that overlaps the top right corner of its parent. Hidden at 0 and from screen readers. */
+export function CountBadge({ count }: { count: number }) {
+  const colors = useColors();
+  if (count === 0) {
+    return null;
+  }
+  return (
+    <View
+      aria-hidden
+      style={[styles.count, { backgroundColor: colors.error, borderColor: colors.surface }]}
+    >
+      <AppText variant="badge" color="onError" allowFontScaling={false}>
+        {count > 99 ? '99+' : count}
+      </AppText>
+    </View>
+  );
+}
+
+/** Scrolls chips horizontally from edge to edge. Its parent must have the screen gutter as padding. */
+export function ChipRow({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const COUNT_OVERLAP = 6;
+
+const styles = StyleSheet.create({
+  container: { maxWidth: 260 },
+  disabled: { opacity: 0.5 },
+  chip: { borderRadius: radii.chip + 2 },
+  label: { ...typography.label, marginVertical: 11, marginLeft: 14, marginRight: 14 },
+  labelAfterIcon: { marginLeft: 6 },
+  count: {
+    position: 'absolute',
+    top: -COUNT_OVERLAP,
+    right: -spacing.xs,
+    minWidth: 22,
+    height: 22,
+    paddingHorizontal: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 11,
+    borderWidth: 2,
+    pointerEvents: 'none',
+  },
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter, marginTop: -COUNT_OVERLAP },
+  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: COUNT_OVERLAP },
+});

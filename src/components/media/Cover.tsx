@@ -1,0 +1,50 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import type { MediaFormat } from '../../core/api/generated/types.gen';
+import { useConfig } from '../../core/config/ConfigContext';
+import { shadows } from '../../theme/metrics';
+import { coverDimensions, type CoverSize } from './coverDimensions';
+import { formatIcons } from './FormatBadge';
+import { GeneratedCover } from './GeneratedCover';
+
+interface CoverProps {
+  titleId: string;
+  title: string;
+  authors?: readonly string[];
+  format: MediaFormat;
+  /** A path on our server. */
+  coverUrl: string | null;
+  size?: CoverSize;
+}
+
+/** A decorative cover. The generated one shows while the image loads, and if there is none. */
+export function Cover({ titleId, title, authors, format, coverUrl, size = 'row' }: CoverProps) {
+  const { apiUrl } = useConfig();
+  const { width, height, radius } = coverDimensions[size];
+
+  return (
+    <View aria-hidden style={[styles.frame, { width, height, borderRadius: radius }]}>
+      <GeneratedCover
+        titleId={titleId}
+        title={title}
+        author={authors?.[0]}
+        icon={formatIcons[format]}
+        size={size}
+      />
+      {coverUrl?.startsWith('/') && (
+        <Image
+          source={{ uri: apiUrl + coverUrl }}
+          recyclingKey={titleId}
+          transition={150}
+          alt=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', boxShadow: shadows.cover },
+});

@@ -1,0 +1,21 @@
+import { Portal } from 'react-native-paper';
+
+import { ToastHost } from '../components/feedback/toast';
+import { OverlayHost } from '../components/overlay/OverlayHost';
+import { useSettings } from '../features/settings/application/SettingsContext';
+import { ThemeProvider } from '../theme/ThemeProvider';
+import { RootNavigator } from './RootNavigator';
+
+/** Stacks the screens, then sheets and dialogs, then toasts. */
+export function AppShell() {
+  return (
+    <ThemeProvider preference={useSettings().theme}>
+      <Portal.Host>
+        <OverlayHost>
+          <RootNavigator />
+        </OverlayHost>
+      </Portal.Host>
+      <ToastHost />
+    </ThemeProvider>
+  );
+}
