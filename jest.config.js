@@ -13,6 +13,7 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx'],
   setupFiles: ['<rootDir>/test/setupNativeModules.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/setupTestingLibrary.js'],
   moduleNameMapper: {
     // The compiled module has no worklet annotations.
     '^react-native-gesture-handler/ReanimatedSwipeable$':
