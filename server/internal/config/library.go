@@ -4,13 +4,14 @@ import (
 	"bytes"
 	"errors"
 	"fmt"
+	"io"
 	"os"
 	"regexp"
 	"slices"
 	"time"
 	_ "time/tzdata" // The binary carries its time zones.
 
-	"github.com/goccy/go-yaml"
+	"go.yaml.in/yaml/v3"
 )
 
 // Library is the content of library.yaml.
@@ -73,8 +74,9 @@ func LoadLibrary(path string) (Library, error) {
 // ParseLibrary applies content over the defaults. An unknown key is an error.
 func ParseLibrary(content []byte) (Library, error) {
 	library := newDefaultLibrary()
-	content = bytes.TrimPrefix(content, []byte("\uFEFF"))
-	if err := yaml.UnmarshalWithOptions(content, &library, yaml.Strict()); err != nil {
+	decoder := yaml.NewDecoder(bytes.NewReader(content))
+	decoder.KnownFields(true)
+	if err := decoder.Decode(&library); err != nil && !errors.Is(err, io.EOF) {
 		return Library{}, err
 	}
 	location, err := time.LoadLocation(library.TimeZone)
