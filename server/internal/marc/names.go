@@ -1,0 +1,64 @@
+package marc
+
+import (
+	"regexp"
+	"strings"
+)
+
+var (
+	// nameQualifierPattern matches what older rules append to a name: "<Hamburg>", "[Hrsg.]", "(1950-)".
+	nameQualifierPattern = regexp.MustCompile(` ?(?:<[^>]*>|\[[^\]]*\.\]|\(\d[^)]*\))`)
+	bynamePattern        = regexp.MustCompile(`^(?:von|van|vom|zu|der|de|da|di|du|of) [^,]+`)
+)
+
+// isPersonField is true for the X00 fields.
+func isPersonField(field Field) bool { return strings.HasSuffix(field.Tag, "00") }
+
+// formatName returns the name in a heading as it is spoken.
+func formatName(field Field) string {
+	name := cleanName(field.getValue('a'))
+	if name == "" {
+		return ""
+	}
+	if isPersonField(field) {
+		return formatPersonalName(field, name)
+	}
+	for _, unit := range field.getValues('b') {
+		name = joinNonEmpty(", ", name, cleanName(unit))
+	}
+	return name
+}
+
+func cleanName(text string) string {
+	name := cleanText(text)
+	if strings.ContainsAny(name, "<[(") {
+		name = nameQualifierPattern.ReplaceAllString(name, "")
+	}
+	return trimBrackets(trimPunctuation(name))
+}
+
+// formatPersonalName turns "Goethe, Johann Wolfgang von" into "Johann Wolfgang von Goethe".
+func formatPersonalName(field Field, name string) string {
+	numeration := cleanValue(field.getValue('b'))
+	surname, rest, isInverted := strings.Cut(name, ",")
+	if !isInverted {
+		rest = cleanName(field.getValue('D')) // Swiss catalogs put the forename into a local subfield.
+	}
+	if rest == "" {
+		return joinNonEmpty(" ", name, numeration, bynamePattern.FindString(cleanValue(field.getValue('c'))))
+	}
+	forename, suffix, _ := strings.Cut(rest, ",")
+	forename, surname, suffix = strings.TrimSpace(forename), strings.TrimSpace(surname), strings.TrimSpace(suffix)
+	if strings.ContainsAny(suffix, "0123456789") {
+		suffix = "" // Life dates.
+	}
+	if endsWithElidedParticle(forename) {
+		return joinNonEmpty(" ", forename+surname, numeration, suffix)
+	}
+	return joinNonEmpty(" ", forename, surname, numeration, suffix)
+}
+
+// endsWithElidedParticle is true for "Jean le Rond d'" and "Alaa al-", which join the surname without a space.
+func endsWithElidedParticle(forename string) bool {
+	return strings.HasSuffix(forename, "'") || strings.HasSuffix(forename, "’") || strings.HasSuffix(forename, "-")
+}

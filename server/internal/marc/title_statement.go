@@ -1,0 +1,116 @@
+package marc
+
+import (
+	"regexp"
+	"strings"
+)
+
+// numberPlaceholder is the 245 $n of an unnumbered part.
+const numberPlaceholder = "[...]"
+
+var (
+	markedArticlePattern = regexp.MustCompile(`^\s*(?:[\x{98}\x{88}][^\x{9c}\x{89}]*[\x{9c}\x{89}]|<<[^>]*>>|¬[^¬]*¬)`)
+	// trailingNumberPattern matches a numbering whose period is punctuation: "Bd. 3.", "Band C.", "II.".
+	trailingNumberPattern = regexp.MustCompile(`(?:\d|\b[A-Z]|\b[IVXL]+)\.$`)
+)
+
+type titleStatement struct {
+	title     string
+	sortTitle string
+	subtitle  string
+}
+
+// mapTitleStatement joins the title proper with the numbers and names of its parts, so that volumes differ.
+func mapTitleStatement(record Record) titleStatement {
+	field := record.getField("245")
+	var title string
+	var subtitles []string
+	separator := " "
+	for _, subfield := range field.Subfields {
+		var part, subtitle string
+		switch subfield.Code {
+		case 'a':
+			part, subtitle = cutSubtitle(cleanValue(subfield.Value))
+		case 'n', 'p':
+			part, subtitle = cutSubtitle(cutResponsibility(cleanValue(subfield.Value)))
+			part = cleanPartName(part, subfield.Code)
+			if part == "" {
+				separator = partSeparator
+			}
+		case 'b':
+			subtitle = cutResponsibility(cleanValue(subfield.Value))
+		}
+		subtitles = appendDistinct(subtitles, cleanPhrase(subtitle))
+		if part != "" {
+			title, separator = appendTitlePart(title, separator, part), " "
+		}
+	}
+	return titleStatement{
+		title:     title,
+		sortTitle: getSortTitle(field, title),
+		subtitle:  strings.Join(subtitles, partSeparator),
+	}
+}
+
+func cutSubtitle(text string) (title, subtitle string) {
+	title, subtitle, _ = strings.Cut(text, " : ")
+	return trimPunctuation(title), subtitle
+}
+
+func cleanPartName(part string, code byte) string {
+	if strings.TrimSuffix(part, ".") == numberPlaceholder {
+		return ""
+	}
+	if code == 'n' && trailingNumberPattern.MatchString(part) {
+		part = strings.TrimSuffix(part, ".")
+	}
+	return cleanPhrase(part)
+}
+
+// appendTitlePart keeps two adjacent numbers apart: "Basics 10 – 10. Schuljahr".
+func appendTitlePart(title, separator, part string) string {
+	if title == "" {
+		return part
+	}
+	if isDigit(title[len(title)-1]) && isDigit(part[0]) {
+		separator = partSeparator
+	}
+	return title + separator + part
+}
+
+func isDigit(character byte) bool { return character >= '0' && character <= '9' }
+
+// getSortTitle returns title without the article that markers or the second indicator identify, or "".
+func getSortTitle(field Field, title string) string {
+	titleProper := field.getValue('a')
+	article := markedArticlePattern.FindString(titleProper)
+	if article == "" && isDigit(field.Indicator2) {
+		characters := []rune(titleProper)
+		article = string(characters[:min(int(field.Indicator2-'0'), len(characters))])
+		if strings.TrimRight(article, ` '’-"[`) == article {
+			return "" // The count ends inside a word.
+		}
+	}
+	sortTitle := strings.TrimSpace(strings.TrimPrefix(title, cleanText(article)))
+	if sortTitle == title {
+		return ""
+	}
+	return sortTitle
+}
+
+// mapOtherTitles returns uniform and variant titles, and the titles of contained works.
+func mapOtherTitles(record Record, title string) []string {
+	var otherTitles []string
+	for field := range record.getFields("130", "240", "246", "247", "249", "505", "700", "730", "740") {
+		code := byte('a')
+		if field.Tag == "505" || field.Tag == "700" {
+			code = 't'
+		}
+		for _, value := range field.getValues(code) {
+			if otherTitle := cleanPhrase(value); !strings.EqualFold(otherTitle, title) {
+				otherTitles = appendDistinct(otherTitles, otherTitle)
+			}
+		}
+	}
+	return otherTitles
+}
