@@ -6,15 +6,16 @@ import { createAppConfig } from '../src/core/config/appConfig';
 import { createExpoDevice } from '../src/core/device/expo/createExpoDevice';
 import { createPreviewDevice } from './device/createPreviewDevice';
 
-const DEV_SERVER_PORT = 8080;
+const DEV_SERVER_PORT = process.env.EXPO_PUBLIC_DEV_SERVER_PORT ?? '8080';
 const DEMO_PORTAL_URL = 'https://emedien.lindenau.example/';
 
 const isBrowser = Platform.OS === 'web';
 
-/** The dev server runs on the computer that serves the bundle. */
+/** A phone finds the server on the computer that serves the bundle; a browser uses the CORS proxy. */
 function getDevServerUrl(): string {
-  const bundleHost = isBrowser ? window.location.host : Constants.expoConfig?.hostUri;
-  return `http://${new URL(`http://${bundleHost ?? 'localhost'}`).hostname}:${DEV_SERVER_PORT}`;
+  if (isBrowser) return process.env.EXPO_PUBLIC_PREVIEW_API_URL ?? window.location.origin;
+  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
+  return `http://${hostname}:${DEV_SERVER_PORT}`;
 }
 
 registerApp({
