@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"io"
 	"log/slog"
+	"math"
 	"os"
 	"os/signal"
 	"slices"
@@ -40,6 +41,10 @@ type command struct {
 
 var commands = []command{
 	{name: "serve", summary: "serve the API and keep the catalog in sync", needsSessionSecret: true, run: runServe},
+	{
+		name: "import", parameters: "FILE...", summary: "load MARC 21 files into the catalog",
+		minArgumentCount: 1, maxArgumentCount: math.MaxInt, run: runImport,
+	},
 }
 
 var errUsage = errors.New("unknown command or wrong number of arguments")

@@ -10,6 +10,7 @@ import (
 	"leselicht/server/internal/auth"
 	"leselicht/server/internal/config"
 	"leselicht/server/internal/koha"
+	"leselicht/server/internal/marc"
 	"leselicht/server/internal/metrics"
 	"leselicht/server/internal/mysql"
 )
@@ -23,6 +24,8 @@ type Application struct {
 	Metrics  *metrics.Metrics
 	Alerter  *alert.Alerter
 	Auth     *auth.Service
+	Mirror   *mysql.CatalogMirror
+	Mapper   marc.Mapper
 	// Koha is nil if the server has no ILS.
 	Koha *koha.Client
 }
@@ -34,6 +37,11 @@ func Open(ctx context.Context, configuration config.Config, logger *slog.Logger,
 		return nil, err
 	}
 	a := &Application{Config: configuration, Logger: logger, Now: now, Database: database, Metrics: metrics.New()}
+	a.Mirror = mysql.NewCatalogMirror(database.DB)
+	a.Mapper = marc.Mapper{
+		ItemTypeFormats:   configuration.Library.Catalog.ItemTypeFormats,
+		PortalURLTemplate: configuration.Library.Catalog.PortalURLTemplate,
+	}
 	a.Alerter = &alert.Alerter{Store: mysql.NewAlertStore(database), Logger: logger, Now: now}
 	if configuration.Mail.IsConfigured() {
 		a.Alerter.Sender = alert.SMTPSender{Config: configuration.Mail}

@@ -24,6 +24,7 @@ type Library struct {
 	Links        Links   `yaml:"links"`
 	Barcode      Barcode `yaml:"barcode"`
 
+	Catalog     Catalog     `yaml:"catalog"`
 	Circulation Circulation `yaml:"circulation"`
 	Fees        Fees        `yaml:"fees"`
 
@@ -96,6 +97,7 @@ func (l Library) validate() error {
 		validateHTTPURL("links.accessibilityUrl", l.Links.AccessibilityURL),
 		validateHTTPURL("links.passwordResetUrl", l.Links.PasswordResetURL),
 		l.Barcode.validate(),
+		l.Catalog.validate(),
 		l.Circulation.Validate(),
 		l.Fees.Validate(),
 	)
