@@ -1,35 +1,53 @@
 import { useEffect } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import type { AppEnvironment } from './src/composition/createServices';
+import type { Services } from './src/composition/createServices';
 import { ServiceProviders } from './src/composition/ServiceProviders';
-import { useServices } from './src/composition/useServices';
+import { useRunningServices } from './src/composition/useRunningServices';
+import { useSettings } from './src/features/settings/application/SettingsContext';
 import { AppShell } from './src/navigation/AppShell';
+import { CrashScreen } from './src/screens/crash/CrashScreen';
+import { ThemeProvider } from './src/theme/ThemeProvider';
 
-export function App({ device, config }: AppEnvironment) {
+interface AppProps {
+  /** Built by `createServices` from the device services and the configuration of the entry. */
+  services: Services;
+}
+
+export function App({ services }: AppProps) {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <AppContent device={device} config={config} />
+        <ServiceProviders services={services}>
+          <ErrorBoundary FallbackComponent={CrashFallback}>
+            <RunningApp services={services} />
+          </ErrorBoundary>
+        </ServiceProviders>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
 
-function AppContent(environment: AppEnvironment) {
-  const services = useServices(environment);
+function RunningApp({ services }: AppProps) {
+  const isRunning = useRunningServices(services);
 
-  useEffect(() => services?.device.systemUi.hideSplashScreen(), [services]);
+  useEffect(() => {
+    if (isRunning) {
+      services.device.systemUi.hideSplashScreen();
+    }
+  }, [isRunning, services]);
 
-  if (services === null) {
-    return null;
-  }
+  return isRunning ? <AppShell /> : null;
+}
+
+function CrashFallback({ resetErrorBoundary }: FallbackProps) {
   return (
-    <ServiceProviders services={services}>
-      <AppShell />
-    </ServiceProviders>
+    <ThemeProvider preference={useSettings().theme}>
+      <CrashScreen onRestart={resetErrorBoundary} />
+    </ThemeProvider>
   );
 }
 

@@ -102,5 +102,8 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['test/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
+  {
+    files: ['test/*.js'],
+    languageOptions: { globals: { jest: 'readonly', beforeEach: 'readonly' } },
+  },
 ]);

@@ -1,15 +1,16 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '../App';
+import { createServices } from '../src/composition/createServices';
 import type { TestEnvironment } from './testEnvironment';
 
 type Name = string | RegExp;
 
 /** Launches the app and resolves once it has hidden the splash screen. */
-export async function renderApp({ device, config }: TestEnvironment): Promise<void> {
+export async function renderApp(environment: TestEnvironment): Promise<void> {
   const hideSplashScreen = jest.fn();
-  device.systemUi.hideSplashScreen = hideSplashScreen;
-  render(<App device={device} config={config} />);
+  environment.device.systemUi.hideSplashScreen = hideSplashScreen;
+  render(<App services={createServices(environment)} />);
   await waitFor(() => expect(hideSplashScreen).toHaveBeenCalled());
 }
 

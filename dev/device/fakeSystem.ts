@@ -1,5 +1,4 @@
 import { createEmitter } from '../../src/core/createEmitter';
-import { createTaskHandlers } from '../../src/core/device/createTaskHandlers';
 import type {
   AppState,
   AppStatus,
@@ -120,16 +119,18 @@ export interface FakeBackgroundTasks extends BackgroundTasks {
 }
 
 export function createFakeBackgroundTasks(): FakeBackgroundTasks {
-  const { setHandler, runHandler } = createTaskHandlers();
+  let definedTask: (() => Promise<void>) | undefined;
   const fake: FakeBackgroundTasks = {
     isEnabled: false,
-    setHandler,
+    defineTask(task) {
+      definedTask = task;
+    },
     async setEnabled(isEnabled) {
       fake.isEnabled = isEnabled;
     },
     async run() {
       if (fake.isEnabled) {
-        await runHandler();
+        await definedTask?.();
       }
     },
   };

@@ -6,6 +6,7 @@ import { ConfigProvider } from '../core/config/ConfigContext';
 import { DeviceProvider } from '../core/device/DeviceContext';
 import { AccountsProvider } from '../features/accounts/application/AccountsContext';
 import { LibraryProvider } from '../features/library/application/LibraryContext';
+import { RemindersProvider } from '../features/reminders/application/RemindersContext';
 import { SettingsProvider } from '../features/settings/application/SettingsContext';
 import { WishlistProvider } from '../features/wishlist/application/WishlistContext';
 import type { Services } from './createServices';
@@ -22,7 +23,9 @@ export function ServiceProviders({
             <SettingsProvider value={services.settings}>
               <AccountsProvider value={services.accounts}>
                 <LibraryProvider value={services.library}>
-                  <WishlistProvider value={services.wishlist}>{children}</WishlistProvider>
+                  <WishlistProvider value={services.wishlist}>
+                    <RemindersProvider value={services.reminders}>{children}</RemindersProvider>
+                  </WishlistProvider>
                 </LibraryProvider>
               </AccountsProvider>
             </SettingsProvider>

@@ -2,7 +2,10 @@ import { createApiClient } from '../core/api/apiClient';
 import type { AppConfig } from '../core/config/appConfig';
 import type { DeviceServices } from '../core/device/deviceServices';
 import { createAccountServices } from '../features/accounts/application/accountServices';
+import { createBackgroundService } from '../features/background/application/backgroundService';
 import { createLibraryStore } from '../features/library/application/libraryStore';
+import { createNotificationSource } from '../features/reminders/application/notificationSource';
+import { createReminderService } from '../features/reminders/application/reminderService';
 import { createSettingsStore } from '../features/settings/application/settingsStore';
 import { createWishlistService } from '../features/wishlist/application/wishlistService';
 import { createQueryClient } from './queryClient';
@@ -22,6 +25,16 @@ export function createServices({ device, config }: AppEnvironment) {
   const settings = createSettingsStore(device.storage);
   const library = createLibraryStore(device.storage);
   const wishlist = createWishlistService({ api, device });
+  const source = createNotificationSource({ device, accounts, settings });
+  const reminders = createReminderService({ device, source });
+  const background = createBackgroundService({
+    api,
+    device,
+    accounts,
+    wishlist,
+    reminders,
+    source,
+  });
 
   return {
     device,
@@ -32,5 +45,7 @@ export function createServices({ device, config }: AppEnvironment) {
     settings,
     library,
     wishlist,
+    reminders,
+    background,
   };
 }

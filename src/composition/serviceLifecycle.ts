@@ -1,3 +1,4 @@
+import { combineSubscriptions } from '../core/combineSubscriptions';
 import type { Unsubscribe } from '../core/device/deviceServices';
 import type { Services } from './createServices';
 import { connectQueryManagers } from './queryClient';
@@ -14,12 +15,18 @@ export async function loadServices(services: Services): Promise<void> {
 
 /** Starts what runs for as long as the app is mounted. Call it after `loadServices`. */
 export function startServices(services: Services): Unsubscribe {
-  const subscriptions: Unsubscribe[] = [
+  return combineSubscriptions([
     ...connectQueryManagers(services.device),
     services.accounts.start(),
-  ];
-  return () => {
-    subscriptions.forEach((unsubscribe) => unsubscribe());
-    services.queryClient.clear();
-  };
+    services.reminders.start(),
+    services.background.start(),
+    // Repeats a read that failed, as one does when iOS launches the app before the first unlock.
+    services.device.appState.subscribe((status) => status === 'active' && loadServices(services)),
+    () => services.queryClient.clear(),
+  ]);
+}
+
+export async function runBackgroundSync(services: Services): Promise<void> {
+  await loadServices(services);
+  await services.background.runSync();
 }

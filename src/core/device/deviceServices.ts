@@ -98,10 +98,10 @@ export interface Sharing {
 }
 
 export interface BackgroundTasks {
-  /** Asks the system to run the handler periodically, or to stop. The system decides when. */
+  /** Call it in the entry's global scope: the system can run `task` without mounting the app. */
+  defineTask(task: () => Promise<void>): void;
+  /** Asks the system to run the task periodically, or to stop. The system decides when. */
   setEnabled(isEnabled: boolean): Promise<void>;
-  /** Replaces the current handler. The result reinstates the previous one. */
-  setHandler(handler: () => Promise<void>): Unsubscribe;
 }
 
 export interface SystemUi {

@@ -10,7 +10,7 @@ import type { DeviceServices } from '../deviceServices';
 import { systemClock } from '../systemClock';
 import { appState } from './appState';
 import { authenticator } from './authenticator';
-import { createBackgroundTasks } from './backgroundTasks';
+import { backgroundTasks } from './backgroundTasks';
 import { brightness } from './brightness';
 import { haptics } from './haptics';
 import { createNetwork } from './network';
@@ -19,7 +19,7 @@ import { screenPrivacy } from './screenPrivacy';
 import { secrets } from './secrets';
 import { sharing } from './sharing';
 
-/** Call it once, in the entry's global scope: the splash screen and the background task need that. */
+/** Call it once, in the entry's global scope: later, the splash screen is already hidden. */
 export function createExpoDevice(): DeviceServices {
   SplashScreen.preventAutoHideAsync().catch(logError('keep the splash screen visible'));
 
@@ -45,7 +45,7 @@ export function createExpoDevice(): DeviceServices {
     haptics,
     brightness,
     sharing,
-    backgroundTasks: createBackgroundTasks(),
+    backgroundTasks,
     systemUi: { hideSplashScreen: SplashScreen.hide, setBackgroundColor: setBackgroundColorAsync },
   };
 }

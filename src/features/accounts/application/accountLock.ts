@@ -64,6 +64,8 @@ export function createAccountLock({ device, store }: LockDependencies) {
   }
 
   function start(): Unsubscribe {
+    // Android can mount the app again in a process that is still running.
+    setState({ isAuthenticated: false });
     applyScreenPrivacy();
     const unsubscribeAppState = device.appState.subscribe(handleAppStatus);
     const unsubscribeStore = store.subscribe((state, previousState) => {
