@@ -5,30 +5,36 @@ import (
 	"net/http"
 
 	"leselicht/server/internal/httpapi"
+	"leselicht/server/internal/search"
 )
 
 // Instance is the HTTP API together with the local state behind it in DATA_DIRECTORY.
 type Instance struct {
-	Handler http.Handler
+	Handler         http.Handler
+	SearchIndex     *search.Index
+	stopSearchIndex func() error
 }
 
 // StartInstance builds the HTTP API. The caller closes it after its last request.
-func (a *Application) StartInstance(_ context.Context) (*Instance, error) {
+func (a *Application) StartInstance(ctx context.Context) (*Instance, error) {
+	searchIndex := a.newSearchIndex()
 	server := &httpapi.Server{
 		Config:          a.Config,
 		Logger:          a.Logger,
 		ObserveRequest:  a.Metrics.ObserveRequest,
-		ReadinessChecks: []func(context.Context) error{a.Database.PingContext},
+		ReadinessChecks: []func(context.Context) error{a.Database.PingContext, searchIndex.CheckReady},
+		Search:          search.NewService(searchIndex, a.Mirror),
 		Auth:            a.Auth,
+		Catalog:         a.newCatalogService(),
 	}
 	handler, err := httpapi.NewRouter(server)
 	if err != nil {
 		return nil, err
 	}
-	return &Instance{Handler: handler}, nil
+	return &Instance{Handler: handler, SearchIndex: searchIndex, stopSearchIndex: startSearchIndex(ctx, searchIndex)}, nil
 }
 
 // Close stops the instance's background work.
 func (i *Instance) Close() error {
-	return nil
+	return i.stopSearchIndex()
 }

@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"leselicht/server/internal/auth"
+	"leselicht/server/internal/catalog"
 	"leselicht/server/internal/config"
 	"leselicht/server/internal/httpapi/api"
 )
@@ -22,5 +23,7 @@ type Server struct {
 	// ReadinessChecks all return nil once the server can take traffic.
 	ReadinessChecks []func(context.Context) error
 
-	Auth *auth.Service
+	Auth    *auth.Service
+	Catalog *catalog.Service
+	Search  SearchService
 }

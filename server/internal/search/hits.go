@@ -1,0 +1,70 @@
+package search
+
+import (
+	"slices"
+
+	"leselicht/server/internal/domain"
+)
+
+// hitRequest selects the first limit titles of a query. An empty format or branchID does not filter.
+type hitRequest struct {
+	query         query
+	format        domain.Format
+	branchID      string
+	availableOnly bool
+	order         hitOrder
+	limit         int
+}
+
+type hitList struct {
+	hits       []match
+	totalCount int
+	// formatCounts ignores the format filter and omits formats without hits.
+	formatCounts map[domain.Format]int
+}
+
+func (s *snapshot) findHits(request hitRequest) (hitList, error) {
+	clauses := buildClauses(request.query)
+	if request.branchID != "" || request.availableOnly {
+		clauses = append(clauses, buildHoldingClause(request.branchID, request.availableOnly))
+	}
+	formatIndex := slices.Index(domain.Formats, request.format)
+	counts := make([]int, len(domain.Formats))
+	top := topHits{order: request.order, limit: request.limit}
+	result := hitList{formatCounts: map[domain.Format]int{}}
+
+	err := s.visitMatches(clauses, func(hit match) {
+		counts[hit.attributes.formatIndex]++
+		if request.format == "" || int(hit.attributes.formatIndex) == formatIndex {
+			result.totalCount++
+			hit.score += scoreWholeTitle(&request.query, hit)
+			top.add(hit)
+		}
+	})
+	result.hits = top.list()
+	for index, count := range counts {
+		if count > 0 {
+			result.formatCounts[domain.Formats[index]] = count
+		}
+	}
+	return result, err
+}
+
+// findNewHits returns the limit titles that were acquired last. A title without a date is not new.
+func (s *snapshot) findNewHits(limit int) ([]match, error) {
+	top := topHits{order: compareByAddedDate, limit: limit}
+	err := s.visitMatches(nil, func(hit match) {
+		if hit.attributes.addedDate != "" {
+			top.add(hit)
+		}
+	})
+	return top.list(), err
+}
+
+func listTitleIDs(hits []match) []string {
+	titleIDs := make([]string, len(hits))
+	for index, hit := range hits {
+		titleIDs[index] = hit.attributes.titleID
+	}
+	return titleIDs
+}

@@ -1,0 +1,143 @@
+package search
+
+import (
+	"encoding/json"
+	"errors"
+	"fmt"
+	"os"
+
+	"github.com/blevesearch/bleve/v2"
+	"github.com/blevesearch/bleve/v2/index/scorch"
+
+	"leselicht/server/internal/domain"
+)
+
+// indexVersion must be incremented whenever a record would yield other terms or attributes.
+// An index of another version is rebuilt.
+const indexVersion = 1
+
+const checkpointKey = "checkpoint"
+
+// checkpoint says what an index contains. It is written atomically with the documents.
+type checkpoint struct {
+	IndexVersion int    `json:"indexVersion"`
+	MirrorID     string `json:"mirrorId"`
+	Revision     int64  `json:"revision"`
+}
+
+// store is a Bleve index on disk.
+type store struct {
+	directory  string
+	index      bleve.Index
+	checkpoint checkpoint
+}
+
+func getScorchConfig() map[string]any {
+	return map[string]any{
+		// Without a timeout, opening an index that another process has locked blocks forever.
+		"bolt_timeout": "1s",
+		// Every segment adds to the time of every query, so merge earlier than by default.
+		"scorchMergePlanOptions": map[string]any{"MaxSegmentsPerTier": 2, "TierGrowth": 8, "FloorSegmentSize": 500},
+	}
+}
+
+// createStore replaces whatever is in directory with an empty index.
+func createStore(directory, mirrorID string) (*store, error) {
+	if err := os.RemoveAll(directory); err != nil {
+		return nil, fmt.Errorf("remove search index: %w", err)
+	}
+	index, err := bleve.NewUsing(directory, bleve.NewIndexMapping(), scorch.Name, scorch.Name, getScorchConfig())
+	if err != nil {
+		return nil, fmt.Errorf("create search index in %s: %w", directory, err)
+	}
+	created := &store{directory, index, checkpoint{IndexVersion: indexVersion, MirrorID: mirrorID}}
+	if err := created.applyChanges(nil); err != nil {
+		return nil, errors.Join(err, index.Close())
+	}
+	return created, nil
+}
+
+// openStore opens and verifies an existing index.
+func openStore(directory string) (opened *store, err error) {
+	defer func() {
+		// Bleve and bbolt panic on some malformed files.
+		if cause := recover(); cause != nil {
+			opened, err = nil, fmt.Errorf("open search index in %s: panic: %v", directory, cause)
+		}
+	}()
+	index, err := bleve.OpenUsing(directory, getScorchConfig())
+	if err != nil {
+		return nil, fmt.Errorf("open search index in %s: %w", directory, err)
+	}
+	opened = &store{directory: directory, index: index}
+	if err := errors.Join(opened.verifySegments(), opened.loadCheckpoint()); err != nil {
+		return nil, errors.Join(err, index.Close())
+	}
+	return opened, nil
+}
+
+func (s *store) loadCheckpoint() error {
+	encoded, err := s.index.GetInternal([]byte(checkpointKey))
+	if err != nil {
+		return fmt.Errorf("read checkpoint: %w", err)
+	}
+	if err := json.Unmarshal(encoded, &s.checkpoint); err != nil {
+		return fmt.Errorf("decode checkpoint: %w", err)
+	}
+	return nil
+}
+
+// checkOrigin returns an error unless the index is an earlier or the current state of mirror.
+func (s *store) checkOrigin(mirror domain.MirrorState) error {
+	switch {
+	case s.checkpoint.IndexVersion != indexVersion:
+		return fmt.Errorf("index has version %d, expected %d", s.checkpoint.IndexVersion, indexVersion)
+	case s.checkpoint.MirrorID != mirror.MirrorID:
+		return fmt.Errorf("index is of mirror %q, expected %q", s.checkpoint.MirrorID, mirror.MirrorID)
+	case s.checkpoint.Revision > mirror.Revision:
+		return fmt.Errorf("index revision %d is ahead of mirror revision %d", s.checkpoint.Revision, mirror.Revision)
+	default:
+		return nil
+	}
+}
+
+// applyChanges returns once changes and the advanced checkpoint are on disk.
+func (s *store) applyChanges(changes []domain.CatalogChange) error {
+	batch := s.index.NewBatch()
+	advanced := s.checkpoint
+	for _, change := range changes {
+		if change.Record == nil {
+			batch.Delete(change.TitleID)
+		} else if err := batch.IndexAdvanced(buildDocument(*change.Record)); err != nil {
+			return fmt.Errorf("index title %q: %w", change.TitleID, err)
+		}
+		advanced.Revision = change.Revision
+	}
+	encoded, err := json.Marshal(advanced)
+	if err != nil {
+		return fmt.Errorf("encode checkpoint: %w", err)
+	}
+	batch.SetInternal([]byte(checkpointKey), encoded)
+	if err := s.index.Batch(batch); err != nil {
+		return fmt.Errorf("write search index in %s: %w", s.directory, err)
+	}
+	s.checkpoint = advanced
+	return nil
+}
+
+// openReader returns the current state of the index. The caller closes it.
+func (s *store) openReader() (*scorch.IndexSnapshot, error) {
+	engine, err := s.index.Advanced()
+	if err != nil {
+		return nil, fmt.Errorf("access search index: %w", err)
+	}
+	reader, err := engine.Reader()
+	if err != nil {
+		return nil, fmt.Errorf("open search index reader: %w", err)
+	}
+	scorchReader, isScorch := reader.(*scorch.IndexSnapshot)
+	if !isScorch {
+		return nil, errors.Join(fmt.Errorf("index reader is a %T, expected scorch", reader), reader.Close())
+	}
+	return scorchReader, nil
+}
