@@ -2,7 +2,11 @@ import { useEffect } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  SafeAreaView,
+} from 'react-native-safe-area-context';
 
 import type { Services } from './src/composition/createServices';
 import { ServiceProviders } from './src/composition/ServiceProviders';
@@ -40,7 +44,12 @@ function RunningApp({ services }: AppProps) {
     }
   }, [isRunning, services]);
 
-  return isRunning ? <AppShell /> : null;
+  // Screens apply the vertical insets themselves. The horizontal ones occur in landscape.
+  return (
+    <SafeAreaView edges={['left', 'right']} style={styles.root}>
+      {isRunning && <AppShell />}
+    </SafeAreaView>
+  );
 }
 
 function CrashFallback({ resetErrorBoundary }: FallbackProps) {

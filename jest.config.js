@@ -3,7 +3,7 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 process.env.TZ = 'Europe/Berlin';
 
 const sharedOptions = {
-  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/scripts'],
 };
 
 /** `*.test.tsx` renders components and runs once for each platform. */
