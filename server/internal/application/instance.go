@@ -24,6 +24,7 @@ func (a *Application) StartInstance(ctx context.Context) (*Instance, error) {
 		ObserveRequest:  a.Metrics.ObserveRequest,
 		ReadinessChecks: []func(context.Context) error{a.Database.PingContext, searchIndex.CheckReady},
 		Search:          search.NewService(searchIndex, a.Mirror),
+		Circulation:     a.Circulation,
 		Auth:            a.Auth,
 		Catalog:         a.newCatalogService(),
 	}

@@ -30,9 +30,11 @@ func SummarizeAvailability(record domain.CatalogRecord, branchID string) domain.
 		if titleCopy.DueDate != "" && (summary.NextDueDate == "" || titleCopy.DueDate < summary.NextDueDate) {
 			summary.NextDueDate = titleCopy.DueDate
 		}
-		if rank := slices.Index(statusesByPreference, titleCopy.Status); rank < bestRank {
+		if rank := getStatusRank(titleCopy.Status); rank < bestRank {
 			bestRank, summary.Status = rank, domain.AvailabilityStatus(titleCopy.Status)
 		}
 	}
 	return summary
 }
+
+func getStatusRank(status domain.CopyStatus) int { return slices.Index(statusesByPreference, status) }

@@ -8,6 +8,7 @@ import (
 
 	"leselicht/server/internal/auth"
 	"leselicht/server/internal/catalog"
+	"leselicht/server/internal/circulation"
 	"leselicht/server/internal/config"
 	"leselicht/server/internal/httpapi/api"
 )
@@ -26,4 +27,7 @@ type Server struct {
 	Auth    *auth.Service
 	Catalog *catalog.Service
 	Search  SearchService
+	// Circulation is nil if the server has no ILS.
+	Circulation *circulation.Service
+	Branches    catalog.BranchNameSource
 }

@@ -1,0 +1,11 @@
+package application
+
+import "leselicht/server/internal/catalog"
+
+func (a *Application) newCatalogService() *catalog.Service {
+	return &catalog.Service{
+		Records: a.Mirror,
+		Rules:   a.Config.Library.Circulation.GetRules().Reservations,
+		Fees:    a.Config.Library.Fees.GetSchedule(),
+	}
+}
