@@ -8,82 +8,39 @@ import (
 	"leselicht/server/internal/domain"
 )
 
-// The patterns match lower-case German and English cataloguing terms.
+// The patterns match lower-case German, English and French cataloguing terms.
 var (
+	pagesPattern       = regexp.MustCompile(`^[^(]*(?:seiten|\bs\.|\bbl\.)`)
 	onlinePattern      = regexp.MustCompile(`online[- ]?res`)
-	audioPlayerPattern = regexp.MustCompile(`tonie|hörfigur|tigercard`)
-	spokenWordPattern  = regexp.MustCompile(`hörbuch|hörbücher|hörspiel|lesung|audiobook|gelesen von|\bliest\b|sprecher`)
-	audioPattern       = regexp.MustCompile(`\bcds?\b|compact dis|mp3|tonträger|tonaufnahme`)
+	audioDiscPattern   = regexp.MustCompile(`\bcds?\b|compact[- ]?dis|mp3`)
+	audioPlayerPattern = regexp.MustCompile(`tonie|hörfigur|tigercard|audiochip`)
 	analogAudioPattern = regexp.MustCompile(`schallplatte|vinyl|[ck]assette|tonband|\b(?:lps?|mcs?)\b|\bupm\b|33 t`)
 	videoDiscPattern   = regexp.MustCompile(`dvd|blu-?ray`)
-	videoTapePattern   = regexp.MustCompile(`[ck]assette|\bvhs\b`)
-	dataDiscPattern    = regexp.MustCompile(`(?:cd|dvd)-rom`)
+	videoTapePattern   = regexp.MustCompile(`[ck]assett|\bvhs\b`)
+	dataCarrierPattern = regexp.MustCompile(`(?:cd|dvd)-rom|usb-stick`)
+	spokenWordPattern  = regexp.MustCompile(`hörbuch|hörbücher|hörspiel|lesung|audiobook|gelesen von|\bliest\b|sprecher`)
+	ensemblePattern    = regexp.MustCompile(`orchest|philharm|dirig|sopran|\boper`)
+	consolePattern     = regexp.MustCompile(`nintendo|playstation|xbox`)
 	gamePattern        = regexp.MustCompile(
 		`(?:^|[^\pL])(?:(?:brett|karten|würfel|gesellschafts|lege|lern|quiz|konsolen|computer|video)?spiel|` +
 			`spielkarten|spielkt|spielplan|puzzle|jeu|game)(?:[^\pL]|$)`)
-	consolePattern = regexp.MustCompile(`nintendo|playstation|xbox`)
 )
 
-// formatEvidence is what a record says about its medium. No single field is reliable enough alone.
-type formatEvidence struct {
-	recordType         byte   // leader/06
-	bibliographicLevel byte   // leader/07
-	fixedData          string // 008
-	physicalCodes      []string
-	contentTypes       []string // 336 $b
-	carrierTypes       []string // 338 $b
-	// medium is the extent and the medium designator; it leaves out supplements (300 $e).
-	medium string
-	// genres are the form terms, without the book trade's subject categories.
-	genres []string
-	// statement is the subtitle, the statement of responsibility, the edition and the performer note.
-	statement       string
-	hasNarrator     bool
-	isOnleiheRecord bool
-}
-
-func collectFormatEvidence(record Record) formatEvidence {
-	evidence := formatEvidence{
-		recordType:         getPosition(record.Leader, 6),
-		bibliographicLevel: getPosition(record.Leader, 7),
-		fixedData:          record.getField("008").Value,
-		contentTypes:       record.getValues("336", 'b'),
-		carrierTypes:       record.getValues("338", 'b'),
-		medium:             joinLowerCase(append(record.getValues("300", 'a'), record.getValue("245", 'h'))...),
-		hasNarrator:        slices.Contains(record.getValues("700", '4'), "nrt"),
-		isOnleiheRecord:    isOnleiheRecord(record),
-	}
-	for field := range record.getFields("007") {
-		evidence.physicalCodes = append(evidence.physicalCodes, field.Value)
-	}
-	for field := range record.getFields("655") {
-		if field.getValue('2') != "gatbeg" {
-			evidence.genres = append(evidence.genres, strings.ToLower(cleanValue(field.getValue('a'))))
-		}
-	}
-	if evidence.recordType != 'a' {
-		evidence.statement = joinLowerCase(record.getValue("245", 'b'), record.getValue("245", 'c'),
-			record.getValue("250", 'a'), record.getValue("511", 'a'), record.getValue("538", 'a'))
-	}
-	return evidence
-}
-
-func joinLowerCase(values ...string) string {
-	return strings.ToLower(cleanText(strings.Join(values, " ")))
-}
-
+// detectFormat goes from the most specific evidence to the least.
 func (e formatEvidence) detectFormat() domain.Format {
 	switch {
 	case e.isGame():
 		return domain.FormatGame
-	case e.isAudio():
-		return e.detectAudioFormat()
-	case e.isVideo():
-		return e.detectVideoFormat()
-	case !e.isText():
-		return domain.FormatOther
 	case e.isPeriodical():
 		return domain.FormatMagazine
+	case e.isKit() || e.isDataCarrier():
+		return domain.FormatOther
+	case e.isVideo():
+		return e.detectVideoFormat()
+	case e.isAudio():
+		return e.detectAudioFormat()
+	case !e.isText():
+		return domain.FormatOther
 	case e.isOnline():
 		return domain.FormatEbook
 	default:
@@ -113,11 +70,10 @@ func (e formatEvidence) detectVideoFormat() domain.Format {
 
 // isOnline is false for a figure such as a Tonie, which is lent as an object although its audio is online.
 func (e formatEvidence) isOnline() bool {
-	if e.hasCarrier("nr") || audioPlayerPattern.MatchString(e.medium) {
-		return false
-	}
-	return e.isOnleiheRecord || e.hasPhysicalCode("cr") && !e.hasCarrier("nc") ||
-		slices.Equal(e.carrierTypes, []string{"cr"}) || onlinePattern.MatchString(e.medium)
+	isCodedOnline := e.isOnleiheRecord || e.hasPhysicalCode("cr") && !e.hasCarrier("nc") ||
+		slices.Equal(e.carrierTypes, []string{"cr"})
+	return (isCodedOnline || onlinePattern.MatchString(e.medium)) &&
+		!e.hasCarrier("nr") && !audioPlayerPattern.MatchString(e.medium)
 }
 
 func (e formatEvidence) isGame() bool {
@@ -133,22 +89,51 @@ func (e formatEvidence) isGame() bool {
 	case 'i', 'j', 'g', 'c':
 		return false
 	}
-	// A bound book can have the form term "Spiel" too, as a gamebook does.
-	isBoundBook := e.recordType == 'a' && strings.Contains(e.medium, "seiten") && !e.hasCarrier("no")
-	return gamePattern.MatchString(e.medium) || !isBoundBook && !e.isOnline() && e.hasGenre(gamePattern)
+	// A gamebook or a worksheet can have the form term "Spiel" too.
+	return gamePattern.MatchString(e.medium) ||
+		!pagesPattern.MatchString(e.medium) && e.hasGenre(gamePattern) && !e.isOnline()
+}
+
+// isPeriodical is false for a book series and a loose-leaf work (008/21), and for a series of recordings.
+func (e formatEvidence) isPeriodical() bool {
+	serialType := getPosition(e.fixedData, 21)
+	return e.bibliographicLevel == 's' && serialType != 'm' && serialType != 'l' &&
+		(e.isLanguageMaterial() || e.recordType == 'm' && e.isOnline())
+}
+
+// isKit is true for a set of several media, such as a school book with discs.
+func (e formatEvidence) isKit() bool {
+	return (e.recordType == 'o' || e.recordType == 'p') && !slices.Equal(e.carrierTypes, []string{"nc"})
+}
+
+// isDataCarrier is false for an MP3 audiobook, which is often catalogued as a CD-ROM.
+func (e formatEvidence) isDataCarrier() bool {
+	if e.recordType == 'i' || e.recordType == 'g' || strings.Contains(e.medium, "mp3") || e.hasPrintedPart() {
+		return false
+	}
+	return dataCarrierPattern.MatchString(e.medium) ||
+		slices.Equal(e.carrierTypes, []string{"cd"}) || slices.Equal(e.carrierTypes, []string{"cb"})
+}
+
+func (e formatEvidence) isVideo() bool {
+	hasVideoEvidence := e.hasContent("tdi") || e.hasCarrier("vd") || e.hasPhysicalCode("v") ||
+		videoDiscPattern.MatchString(e.medium)
+	switch e.recordType {
+	case 'g':
+		return hasVideoEvidence || !e.hasPhysicalCode("s") // Some records and cassettes are coded as "g".
+	case 'i':
+		return false
+	default:
+		return hasVideoEvidence && !e.hasPrintedPart() && !audioDiscPattern.MatchString(e.medium)
+	}
 }
 
 func (e formatEvidence) isAudio() bool {
-	switch e.recordType {
-	case 'i', 'j':
+	if e.recordType == 'i' || e.recordType == 'j' {
 		return true
-	case 'g':
-		return e.hasPhysicalCode("s") && !e.hasPhysicalCode("v") && !videoDiscPattern.MatchString(e.medium)
-	default:
-		return !e.hasPrintedPart() && (e.hasContent("spw") || e.hasContent("prm") && !e.hasContent("tdi") ||
-			e.hasCarrier("sd") || e.hasPhysicalCode("s") || audioPlayerPattern.MatchString(e.medium) ||
-			audioPattern.MatchString(e.medium) && !dataDiscPattern.MatchString(e.medium))
 	}
+	return !e.hasPrintedPart() && (e.hasContent("spw") || e.hasContent("prm") || e.hasCarrier("sd") ||
+		e.hasPhysicalCode("s") || audioDiscPattern.MatchString(e.medium) || audioPlayerPattern.MatchString(e.medium))
 }
 
 func (e formatEvidence) isSpokenWord() bool {
@@ -158,11 +143,13 @@ func (e formatEvidence) isSpokenWord() bool {
 	if e.hasContent("spw") || e.hasContent("prm") {
 		return !e.hasContent("prm")
 	}
-	return e.hasNarrator || spokenWordPattern.MatchString(e.statement) || audioPlayerPattern.MatchString(e.medium)
+	// An opera's cast can include a speaker.
+	namesSpeaker := e.hasNarrator || spokenWordPattern.MatchString(e.statement)
+	return namesSpeaker && !ensemblePattern.MatchString(e.statement) || audioPlayerPattern.MatchString(e.medium)
 }
 
 func (e formatEvidence) isAnalogAudio() bool {
-	if strings.Contains(e.medium, "cd") || strings.Contains(e.medium, "compact") {
+	if audioDiscPattern.MatchString(e.medium) {
 		return false
 	}
 	isRecordSpeed := func(code string) bool { // 007/03: 16, 33, 45 or 78 rpm.
@@ -172,54 +159,31 @@ func (e formatEvidence) isAnalogAudio() bool {
 		e.hasPhysicalCode("ss") || e.hasCarrier("ss") || slices.ContainsFunc(e.physicalCodes, isRecordSpeed)
 }
 
-func (e formatEvidence) isVideo() bool {
-	return e.recordType == 'g' || !e.hasPrintedPart() && (e.hasContent("tdi") || e.hasCarrier("vd") ||
-		e.hasPhysicalCode("v") || videoDiscPattern.MatchString(e.medium) && !dataDiscPattern.MatchString(e.medium))
-}
-
 // hasPrintedPart is true if the main part is a book, a map or a score; a disc is then its supplement.
 func (e formatEvidence) hasPrintedPart() bool {
-	if e.hasCarrier("nc") || e.isPeriodical() || strings.IndexByte("cdef", e.recordType) >= 0 {
+	if pagesPattern.MatchString(e.medium) && !strings.ContainsRune("gijm", rune(e.recordType)) {
 		return true
 	}
-	return pagesPattern.MatchString(e.medium) && e.recordType != 'm'
+	isMap := e.recordType == 'e' || e.recordType == 'f'
+	isCodedPrint := e.hasCarrier("nc") || e.recordType == 'c' || e.recordType == 'd'
+	return isMap || isCodedPrint && !audioDiscPattern.MatchString(e.medium) && !videoDiscPattern.MatchString(e.medium)
 }
 
-var pagesPattern = regexp.MustCompile(`^[^(]*(?:seiten|\bs\.|\bbl\.|blätter)`)
-
+// isText is true for a book in print or online, and false for microforms and cards.
 func (e formatEvidence) isText() bool {
-	switch e.recordType {
-	case 'a', 't', ' ':
-		return e.isOnline() || e.hasPrintedPart() || !e.hasNonBookCarrier()
-	case 'm':
+	switch {
+	case e.isLanguageMaterial():
+		isOtherCarrier := e.hasPhysicalCode("co") || e.hasPhysicalCode("h") || e.hasCarrier("no")
+		return !isOtherCarrier || e.isOnline() || e.hasCarrier("nc") ||
+			!e.hasCarrier("no") && pagesPattern.MatchString(e.medium)
+	case e.recordType == 'm':
 		return e.isOnline() && !e.hasContent("cop") && !e.hasContent("cod")
-	case 'o', 'p':
-		return slices.Equal(e.carrierTypes, []string{"nc"})
 	default:
-		return false
+		return e.recordType == 'o' || e.recordType == 'p' // A kit that holds only volumes.
 	}
 }
 
-// hasNonBookCarrier is true for text on a data disc, on microform or on cards.
-func (e formatEvidence) hasNonBookCarrier() bool {
-	return dataDiscPattern.MatchString(e.medium) || e.hasPhysicalCode("co") || e.hasPhysicalCode("h") ||
-		e.hasCarrier("cd") || e.hasCarrier("he") || e.hasCarrier("no")
-}
-
-// isPeriodical is false for a book series and a loose-leaf work (008/21).
-func (e formatEvidence) isPeriodical() bool {
-	serialType := getPosition(e.fixedData, 21)
-	return e.bibliographicLevel == 's' && serialType != 'm' && serialType != 'l'
-}
-
-func (e formatEvidence) hasPhysicalCode(prefix string) bool {
-	return slices.ContainsFunc(e.physicalCodes, func(code string) bool { return strings.HasPrefix(code, prefix) })
-}
-
-func (e formatEvidence) hasContent(code string) bool { return slices.Contains(e.contentTypes, code) }
-
-func (e formatEvidence) hasCarrier(code string) bool { return slices.Contains(e.carrierTypes, code) }
-
-func (e formatEvidence) hasGenre(pattern *regexp.Regexp) bool {
-	return slices.ContainsFunc(e.genres, pattern.MatchString)
+// isLanguageMaterial also covers a record without a leader.
+func (e formatEvidence) isLanguageMaterial() bool {
+	return e.recordType == 'a' || e.recordType == 't' || e.recordType == ' '
 }

@@ -36,13 +36,14 @@ func (m Mapper) MapRecord(record Record) (domain.CatalogRecord, error) {
 	}
 	people, authors := mapContributors(record)
 	subjects, keywords := mapSubjects(record)
+	series := mapSeries(record)
 	format, isDigital := m.selectFormat(record)
 	title := domain.Title{
 		ID:          titleID,
 		LinkedToILS: linkedToILS,
 		Title:       statement.title,
 		SortTitle:   statement.sortTitle,
-		Subtitle:    statement.subtitle,
+		Subtitle:    joinNonEmpty(partSeparator, statement.subtitle, getVolumeLabel(record, statement, series)),
 		OtherTitles: mapOtherTitles(record, statement.title),
 		Authors:     authors,
 		People:      people,
@@ -53,7 +54,7 @@ func (m Mapper) MapRecord(record Record) (domain.CatalogRecord, error) {
 		Edition:     cleanPhrase(cutResponsibility(record.getValue("250", 'a'))),
 		Extent:      mapExtent(record),
 		Language:    mapLanguage(record),
-		Series:      mapSeries(record),
+		Series:      series,
 		Subjects:    subjects,
 		Keywords:    keywords,
 		Summary:     mapSummary(record),

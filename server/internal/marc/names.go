@@ -30,7 +30,8 @@ func formatName(field Field) string {
 }
 
 func cleanName(text string) string {
-	name := cleanText(text)
+	// Some sources leave the marker of a name's particle in the text: "Arx, Marlène$cvon".
+	name := cleanText(strings.Replace(text, "$c", " ", 1))
 	if strings.ContainsAny(name, "<[(") {
 		name = nameQualifierPattern.ReplaceAllString(name, "")
 	}

@@ -8,10 +8,7 @@ import (
 
 var (
 	summaryLabelPattern = regexp.MustCompile(`^(?:Abstract|Zusammenfassung|Inhaltsangabe|Inhalt|Summary|Klappentext): *`)
-	// Publishers' blurbs arrive with HTML markup.
-	htmlBreakPattern  = regexp.MustCompile(`(?i)</?(?:br|p|div|li|ul|ol|h\d)(?: [^<>]*|/)?>`)
-	htmlInlinePattern = regexp.MustCompile(`(?i)</?(?:a|b|i|u|em|strong|span|font|sup|sub)(?: [^<>]*)?>`)
-	minimumAgePattern = regexp.MustCompile(`^ab (\d{1,2})(?: bis \d+)? Jahre`)
+	minimumAgePattern   = regexp.MustCompile(`^ab (\d{1,2})(?: bis \d+)? Jahre`)
 )
 
 // mapSummary returns the summaries as plain text, with a blank line between paragraphs.
@@ -19,7 +16,7 @@ func mapSummary(record Record) string {
 	var paragraphs []string
 	for field := range record.getFields("520") {
 		text := strings.Join(append(field.getValues('a'), field.getValues('b')...), " ")
-		for _, paragraph := range htmlBreakPattern.Split(htmlInlinePattern.ReplaceAllString(text, ""), -1) {
+		for _, paragraph := range htmlBreakPattern.Split(text, -1) {
 			paragraph = cleanText(html.UnescapeString(paragraph))
 			paragraphs = appendDistinct(paragraphs, summaryLabelPattern.ReplaceAllString(paragraph, ""))
 		}

@@ -33,7 +33,7 @@ func getImprint(record Record) Field {
 }
 
 func mapPublisher(record Record) string {
-	publisher := cleanPhrase(getImprint(record).getValue('b'))
+	publisher := cleanPhrase(strings.Replace(getImprint(record).getValue('b'), "[u.a.]", "", 1))
 	if unknownValuePattern.MatchString(publisher) {
 		return ""
 	}
@@ -60,8 +60,8 @@ func mapExtent(record Record) string {
 	field := record.getField("300")
 	extent, _, _ := strings.Cut(cleanText(field.getValue('a')), " : ")
 	extent, _, _ = strings.Cut(extent, " ; ")
-	// A record for a whole set or serial names only the unit: "Bände", "CDs".
-	if !strings.ContainsAny(extent, "0123456789") {
+	// A record for a whole set or serial names only the unit: "Bände", "CDs", "Band 1-".
+	if !strings.ContainsAny(extent, "0123456789") || strings.HasSuffix(extent, "-") {
 		return ""
 	}
 	extent = strings.NewReplacer("[", "", "]", "").Replace(trimPunctuation(extent))
@@ -91,11 +91,12 @@ func mapSeries(record Record) []domain.Series {
 func collectSeries(record Record, tags ...string) []domain.Series {
 	var series []domain.Series
 	for field := range record.getFields(tags...) {
+		volume, _ := cutSubtitle(cleanValue(field.getValue('v')))
 		entry := domain.Series{
 			Name:   cleanPhrase(cmp.Or(field.getValue('t'), field.getValue('a'))),
-			Volume: cleanPartName(cleanValue(field.getValue('v')), 'n'),
+			Volume: cleanPartName(volume, 'n'),
 		}
-		if entry.Name != "" && !slices.Contains(series, entry) {
+		if strings.Trim(entry.Name, ".") != "" && !slices.Contains(series, entry) {
 			series = append(series, entry)
 		}
 	}

@@ -6,8 +6,8 @@ import (
 )
 
 var (
-	// foreignVocabularies are the thesauri ($2) in other languages than German.
-	foreignVocabularies = []string{"fast", "lcgft", "rero", "rerovoc", "chrero", "ram", "idref", "mesh"}
+	// hiddenVocabularies ($2) name carriers, are classification captions, or are not German.
+	hiddenVocabularies = []string{"gnd-carrier", "fast", "lcgft", "rero", "rerovoc", "chrero", "ram", "idref", "mesh", "ethudk"}
 	// genericFormTerms say nothing to a member who already sees the format.
 	genericFormTerms = []string{"Fiktionale Darstellung", "Belletristische Darstellung", "Online-Publikation"}
 	// keywordPrefixes mark the publishers' keywords (653) that are words. Other prefixes mark trade codes.
@@ -51,14 +51,13 @@ func formatHeading(field Field) string {
 	case field.Tag == "689" && field.getValue('D') == "b":
 		name = formatName(field)
 	default:
-		name = replaceSeparators(cleanName(field.getValue('a')))
+		name = cleanPhrase(cleanName(field.getValue('a')))
 	}
 	return joinNonEmpty(": ", name, cleanPhrase(field.getValue('t')))
 }
 
 func isDisplayedHeading(field Field, heading string) bool {
-	vocabulary := field.getValue('2')
-	return vocabulary != "gnd-carrier" && !slices.Contains(foreignVocabularies, vocabulary) &&
+	return !slices.Contains(hiddenVocabularies, field.getValue('2')) &&
 		!slices.Contains(genericFormTerms, heading) && !strings.HasPrefix(heading, "(")
 }
 

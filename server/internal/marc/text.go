@@ -21,19 +21,24 @@ const partSeparator = " – "
 
 // abbreviations keep their period at the end of a value.
 var abbreviations = strings.Fields(`abb akt aktual anst aufl ausg bd bde bearb beih beil bl ca chr co darst dr dt ed
-	erg erw etc farb ff ges getr hrsg ill inc jg jh jr jun kt ltd min mr mrs nachdr nachf neuaufl neuausg nr pr prof
+	erg erw etc farb ff ges getr hrsg ill inc inst jg jh jr jun kt ltd min mr mrs nachdr nachf neuaufl neuausg nr pr prof
 	rev sek sen sp st std ungek univ usw veränd verb verl vol zähl überarb`)
 
 var (
-	romanNumeralPattern = regexp.MustCompile(`^[IVX]+$`)
-	separatorPattern    = regexp.MustCompile(`(?: [:;=/]|\. -)+ (?:\[\.\.\.\],? ?)?|,? \[\.\.\.\],? ?`)
-	markerRemover       = strings.NewReplacer("<<", "", ">>", "", "¬", "")
+	abbreviatedCompoundPattern = regexp.MustCompile(`(?:str|verl|buchh|ausg|aufl|sinst|sges)$`)
+	romanNumeralPattern        = regexp.MustCompile(`^[IVX]+$`)
+	separatorPattern           = regexp.MustCompile(`(?: [:;=/]|\. -)+ (?:\[\.\.\.\],? ?)?|,? \[\.\.\.\],? ?`)
+	// Publishers' data arrives with HTML markup.
+	htmlBreakPattern  = regexp.MustCompile(`(?i)</?(?:br|p|div|li|ul|ol|h\d)(?: [^<>]*|/)?>`)
+	htmlInlinePattern = regexp.MustCompile(`(?i)</?(?:a|b|i|u|em|strong|span|font|sup|sub)(?: [^<>]*=[^<>]*)?>`)
+	markerRemover     = strings.NewReplacer("<<", "", ">>", "", "¬", "")
 )
 
-// cleanText returns NFC text without non-filing markers, invisible characters and redundant spaces.
+// cleanText returns NFC text without non-filing markers, markup, invisible characters and redundant spaces.
 func cleanText(text string) string {
 	if strings.ContainsAny(text, "<>¬") {
-		text = markerRemover.Replace(text)
+		text = htmlInlinePattern.ReplaceAllString(markerRemover.Replace(text), "")
+		text = htmlBreakPattern.ReplaceAllString(text, " ")
 	}
 	return norm.NFC.String(strings.Join(strings.Fields(strings.Map(dropInvisibleCharacter, text)), " "))
 }
@@ -54,7 +59,15 @@ func cleanValue(text string) string {
 
 // cleanPhrase is cleanValue for a subfield that can hold several ISBD elements.
 func cleanPhrase(text string) string {
-	return trimBrackets(replaceSeparators(cleanValue(text)))
+	phrase := trimBrackets(cleanValue(text))
+	if !strings.ContainsAny(phrase, ":;=/-[") {
+		return phrase
+	}
+	elements := separatorPattern.Split(phrase, -1)
+	for index, element := range elements {
+		elements[index] = trimBrackets(element)
+	}
+	return joinNonEmpty(partSeparator, elements...)
 }
 
 func trimPunctuation(text string) string {
@@ -72,16 +85,9 @@ func endsWithAbbreviation(text string) bool {
 	firstLetter, size := utf8.DecodeRuneInString(lastWord)
 	return strings.Contains(lastWord, ".") ||
 		size == len(lastWord) && unicode.IsLetter(firstLetter) ||
-		strings.HasSuffix(lastWord, "str") ||
+		abbreviatedCompoundPattern.MatchString(lastWord) ||
 		slices.Contains(abbreviations, strings.ToLower(lastWord)) ||
 		romanNumeralPattern.MatchString(lastWord)
-}
-
-func replaceSeparators(text string) string {
-	if !strings.ContainsAny(text, ":;=/-[") {
-		return text
-	}
-	return strings.TrimSuffix(separatorPattern.ReplaceAllString(text, partSeparator), partSeparator)
 }
 
 // trimBrackets removes the brackets with which a cataloguer marks a whole value as supplied.

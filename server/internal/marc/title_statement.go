@@ -3,6 +3,8 @@ package marc
 import (
 	"regexp"
 	"strings"
+
+	"leselicht/server/internal/domain"
 )
 
 // numberPlaceholder is the 245 $n of an unnumbered part.
@@ -96,6 +98,27 @@ func getSortTitle(field Field, title string) string {
 		return ""
 	}
 	return sortTitle
+}
+
+// getVolumeLabel identifies a volume whose number is only in its series statement, where the title
+// statement alone would not: it repeats the name of the series, or is as bare as "Tabellen".
+func getVolumeLabel(record Record, statement titleStatement, series []domain.Series) string {
+	if len(series) == 0 || series[0].Volume == "" || record.getValue("245", 'n') != "" {
+		return ""
+	}
+	volume := series[0].Volume
+	if _, isNumber := parseDigits(volume); isNumber {
+		volume = "Band " + volume
+	}
+	isDependentPart := getPosition(record.Leader, 7) == 'd' || getPosition(record.Leader, 19) == 'c'
+	switch {
+	case strings.EqualFold(series[0].Name, statement.title):
+		return volume
+	case isDependentPart && statement.subtitle == "":
+		return series[0].Name + ", " + volume
+	default:
+		return ""
+	}
 }
 
 // mapOtherTitles returns uniform and variant titles, and the titles of contained works.
