@@ -65,6 +65,12 @@ func (k *Koha) ListHolds(memberID ID) []Hold {
 	return copyRows(k.listMemberHolds(memberID))
 }
 
+// IsCopyOnHold reports whether a hold names the copy.
+func (k *Koha) IsCopyOnHold(copyID ID) bool {
+	defer k.lock()()
+	return k.findFirstHold(k.copies.mustFind(copyID)) != nil
+}
+
 // UpdateHold edits a hold.
 func (k *Koha) UpdateHold(id ID, update func(*Hold)) {
 	defer k.lock()()

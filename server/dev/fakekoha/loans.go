@@ -6,6 +6,9 @@ import (
 	"time"
 )
 
+// anonymousPatronID is the AnonymousPatron preference.
+const anonymousPatronID ID = 999999
+
 // Loan is a Koha checkout.
 type Loan struct {
 	ID           ID
@@ -111,7 +114,7 @@ func (k *Koha) checkIn(loan *Loan) {
 	k.touchCopy(item)
 	loan.ReturnDate = k.Today()
 	if k.members.mustFind(loan.MemberID).Privacy == PrivacyNever {
-		loan.MemberID = 0
+		loan.MemberID = anonymousPatronID
 	}
 }
 

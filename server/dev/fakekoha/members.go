@@ -8,7 +8,7 @@ import (
 // Privacy is a patron's setting for the loan history.
 type Privacy string
 
-// With PrivacyNever a loan loses its patron at check-in; older history stays.
+// With PrivacyNever a loan moves to the anonymous patron at check-in; older history stays.
 const (
 	PrivacyDefault Privacy = ""
 	PrivacyForever Privacy = "forever"

@@ -39,7 +39,11 @@ func (k *Koha) getOAIRecord(request *request) reply {
 	if prefix := request.query.Get("metadataPrefix"); !isSupportedPrefix(prefix) {
 		return k.newFormatErrorReply(request, prefix)
 	}
-	id := parseID(strings.TrimPrefix(request.query.Get("identifier"), oaiArchiveID+":"))
+	localID, hasArchiveID := strings.CutPrefix(request.query.Get("identifier"), oaiArchiveID+":")
+	if !hasArchiveID {
+		return newHTMLReply(http.StatusInternalServerError)
+	}
+	id := parseID(localID)
 	title, exists := k.titles.find(id)
 	if !exists {
 		title, exists = k.deletedTitles.find(id)

@@ -59,7 +59,12 @@ func (k *Koha) getBiblio(request *request, title *Title) reply {
 
 func (k *Koha) getCover(request *request) reply {
 	title, exists := k.titles.find(parseID(request.query.Get("biblionumber")))
-	if !exists || title.Cover == nil || k.preferences.LocalCoversDisabled {
+	if !exists {
+		redirect := newHTMLReply(http.StatusFound)
+		redirect.header.Set("Location", "/cgi-bin/koha/errors/404.pl")
+		return redirect
+	}
+	if title.Cover == nil || k.preferences.LocalCoversDisabled {
 		return newReply(http.StatusOK, "image/gif; charset=ISO-8859-1", []byte(placeholderGIF))
 	}
 	return newReply(http.StatusOK, "image/png; charset=ISO-8859-1", title.Cover())

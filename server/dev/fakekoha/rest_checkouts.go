@@ -15,7 +15,7 @@ const (
 
 type checkoutJSON struct {
 	CheckoutID      ID              `json:"checkout_id"`
-	PatronID        *ID             `json:"patron_id"`
+	PatronID        ID              `json:"patron_id"`
 	ItemID          *ID             `json:"item_id"`
 	CheckoutDate    *string         `json:"checkout_date"`
 	DueDate         *string         `json:"due_date"`
@@ -148,7 +148,7 @@ func (k *Koha) newCheckoutEncoder(request *request) func(*Loan) checkoutJSON {
 func (k *Koha) encodeCheckout(loan *Loan) checkoutJSON {
 	encoded := checkoutJSON{
 		CheckoutID:      loan.ID,
-		PatronID:        toNullable(loan.MemberID),
+		PatronID:        loan.MemberID,
 		CheckoutDate:    formatTimestamp(loan.getCheckoutTime()),
 		DueDate:         formatTimestamp(loan.getDueTime()),
 		CheckinDate:     formatTimestamp(loan.getReturnTime()),

@@ -11,7 +11,7 @@ type itemTypeJSON struct {
 	ItemTypeID         string `json:"item_type_id"`
 	Description        string `json:"description"`
 	NotForLoanStatus   bool   `json:"not_for_loan_status"`
-	RentalCharge       *Cents `json:"rentalcharge"`
+	RentalCharge       Cents  `json:"rentalcharge"`
 	DailyRentalCharge  *Cents `json:"daily_rental_charge"`
 	HourlyRentalCharge *Cents `json:"hourly_rental_charge"`
 }
@@ -48,7 +48,7 @@ func (k *Koha) listItemTypes(request *request) reply {
 			ItemTypeID:        itemType.ID,
 			Description:       itemType.Description,
 			NotForLoanStatus:  itemType.NotForLoan,
-			RentalCharge:      toNullable(itemType.RentalCharge),
+			RentalCharge:      itemType.RentalCharge,
 			DailyRentalCharge: toNullable(itemType.DailyRentalCharge),
 		}
 	})

@@ -2,6 +2,7 @@ package fakekoha
 
 import (
 	"net/http"
+	"strings"
 	"time"
 )
 
@@ -77,11 +78,15 @@ func (k *Koha) newRouter() http.Handler {
 			mux.Handle(string(route), k.newHandler(route, endpoint))
 		}
 	}
-	mux.Handle("/", k.newHandler("/", endpoint{
-		handle:        func(*request) reply { return newHTMLReply(http.StatusNotFound) },
-		isUnvalidated: true,
-	}))
+	mux.Handle("/", k.newHandler("/", endpoint{handle: handleUnknownRoute, isUnvalidated: true}))
 	return mux
+}
+
+func handleUnknownRoute(request *request) reply {
+	if strings.Contains(request.Header.Get("Accept"), "application/json") {
+		return newSchemaErrorReply(http.StatusNotFound, "Not Found.", "/")
+	}
+	return newHTMLReply(http.StatusNotFound)
 }
 
 // latency is a linear fit to the medians measured on the fork, in milliseconds.

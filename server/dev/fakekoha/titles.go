@@ -100,16 +100,6 @@ func (k *Koha) AddCopy(item Copy) Copy {
 	return *k.addCopy(item)
 }
 
-// FindCopy returns the copy with this barcode.
-func (k *Koha) FindCopy(barcode string) (Copy, bool) {
-	defer k.lock()()
-	item, exists := findRow(k.copies.rows, func(item *Copy) bool { return item.Barcode == barcode })
-	if !exists {
-		return Copy{}, false
-	}
-	return *item, true
-}
-
 // ListCopies returns the copies of a title.
 func (k *Koha) ListCopies(titleID ID) []Copy {
 	defer k.lock()()
