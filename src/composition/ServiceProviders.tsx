@@ -5,6 +5,7 @@ import { ApiProvider } from '../core/api/ApiContext';
 import { ConfigProvider } from '../core/config/ConfigContext';
 import { DeviceProvider } from '../core/device/DeviceContext';
 import { AccountsProvider } from '../features/accounts/application/AccountsContext';
+import { RecentSearchProvider } from '../features/catalog/application/RecentSearchContext';
 import { LibraryProvider } from '../features/library/application/LibraryContext';
 import { RemindersProvider } from '../features/reminders/application/RemindersContext';
 import { SettingsProvider } from '../features/settings/application/SettingsContext';
@@ -24,7 +25,11 @@ export function ServiceProviders({
               <AccountsProvider value={services.accounts}>
                 <LibraryProvider value={services.library}>
                   <WishlistProvider value={services.wishlist}>
-                    <RemindersProvider value={services.reminders}>{children}</RemindersProvider>
+                    <RemindersProvider value={services.reminders}>
+                      <RecentSearchProvider value={services.recentSearches}>
+                        {children}
+                      </RecentSearchProvider>
+                    </RemindersProvider>
                   </WishlistProvider>
                 </LibraryProvider>
               </AccountsProvider>

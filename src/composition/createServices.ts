@@ -3,6 +3,7 @@ import type { AppConfig } from '../core/config/appConfig';
 import type { DeviceServices } from '../core/device/deviceServices';
 import { createAccountServices } from '../features/accounts/application/accountServices';
 import { createBackgroundService } from '../features/background/application/backgroundService';
+import { createRecentSearchStore } from '../features/catalog/application/recentSearchStore';
 import { createLibraryStore } from '../features/library/application/libraryStore';
 import { createNotificationSource } from '../features/reminders/application/notificationSource';
 import { createReminderService } from '../features/reminders/application/reminderService';
@@ -24,6 +25,7 @@ export function createServices({ device, config }: AppEnvironment) {
   const accounts = createAccountServices({ api, device });
   const settings = createSettingsStore(device.storage);
   const library = createLibraryStore(device.storage);
+  const recentSearches = createRecentSearchStore(device.storage);
   const wishlist = createWishlistService({ api, device });
   const source = createNotificationSource({ device, accounts, settings });
   const reminders = createReminderService({ device, source });
@@ -44,6 +46,7 @@ export function createServices({ device, config }: AppEnvironment) {
     accounts,
     settings,
     library,
+    recentSearches,
     wishlist,
     reminders,
     background,

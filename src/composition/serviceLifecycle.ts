@@ -9,6 +9,7 @@ export async function loadServices(services: Services): Promise<void> {
     services.accounts.load(),
     services.settings.load(),
     services.library.load(),
+    services.recentSearches.load(),
     services.wishlist.load(),
   ]);
 }

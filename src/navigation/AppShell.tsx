@@ -1,12 +1,13 @@
 import { Portal } from 'react-native-paper';
 
+import { PrivacyCover } from '../components/account/PrivacyCover';
 import { ToastHost } from '../components/feedback/toast';
 import { OverlayHost } from '../components/overlay/OverlayHost';
 import { useSettings } from '../features/settings/application/SettingsContext';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { RootNavigator } from './RootNavigator';
 
-/** Stacks the screens, then sheets and dialogs, then toasts. */
+/** Stacks the screens, then sheets and dialogs, then toasts, then the privacy cover. */
 export function AppShell() {
   return (
     <ThemeProvider preference={useSettings().theme}>
@@ -16,6 +17,7 @@ export function AppShell() {
         </OverlayHost>
       </Portal.Host>
       <ToastHost />
+      <PrivacyCover />
     </ThemeProvider>
   );
 }

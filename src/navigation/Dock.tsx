@@ -2,11 +2,12 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { use, useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { use } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CountBadge } from '../components/actions/Chip';
 import { ScalePressable } from '../components/actions/ScalePressable';
+import { useIsKeyboardVisible } from '../components/layout/useIsKeyboardVisible';
 import { AppText } from '../components/text/AppText';
 import { Icon, type IconName } from '../components/text/Icon';
 import { radii, shadows, spacing } from '../theme/metrics';
@@ -19,18 +20,6 @@ const tabIcons: Record<keyof TabParamList, { active: IconName; inactive: IconNam
   Account: { active: 'person', inactive: 'person-outline' },
   EMedia: { active: 'reader', inactive: 'reader-outline' },
 };
-
-function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return isVisible;
-}
 
 /** The floating tab bar. It reports its height, which `useBottomInset` gives to the screens. */
 export function Dock({ state, descriptors, navigation, insets }: BottomTabBarProps) {

@@ -2,13 +2,13 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { CatalogTitle } from '../core/api/generated/types.gen';
 import type { SearchCriteria } from '../features/catalog/domain/searchCriteria';
+import type { TitleSummary } from '../features/catalog/domain/titles';
 
 export type TabParamList = {
   Search: undefined;
   Wishlist: undefined;
-  Account: { accountId?: string; section?: 'loans' | 'reservations' | 'fees' } | undefined;
+  Account: undefined;
   EMedia: undefined;
 };
 
@@ -17,26 +17,22 @@ export type RootStackParamList = {
   TitleDetail: {
     titleId: string;
     /** Shown while the full record loads. */
-    preview?: CatalogTitle;
-    showReservationSheet?: boolean;
+    preview?: TitleSummary;
   };
   /** The results of a linked search, such as a title's author. Back returns to the link. */
   LinkedSearch: { heading: string; criteria: SearchCriteria };
   NewTitles: undefined;
-  AddCard:
-    | undefined
-    /** After signing in, returns to the title and opens its reservation sheet. */
-    | { mode: 'reserve'; titleId: string }
-    | { mode: 'newPassword'; accountId: string };
+  /** With an `accountId`, asks for the new password of that stored card. */
+  AddCard: { accountId: string } | undefined;
   AccountsManager: undefined;
-  LibraryCard: { accountId?: string } | undefined;
+  LibraryCard: undefined;
   LoanDetail: { accountId: string; loanId: string };
-  LoanHistory: { accountId: string };
+  LoanHistory: undefined;
   Settings: undefined;
   Branches: undefined;
   About: undefined;
   Licenses: undefined;
-  LicenseDetail: { packageName: string; version: string };
+  LicenseDetail: { packageName: string; text: string };
 };
 
 export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

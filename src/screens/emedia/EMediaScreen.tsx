@@ -62,7 +62,7 @@ export function EMediaScreen({ navigation }: TabScreenProps<'EMedia'>) {
           title="E-Books im Katalog"
           description="Stöbern und direkt im Portal öffnen."
           onPress={() =>
-            navigation.navigate('LinkedSearch', { heading: 'E-Books', criteria: EBOOK_CRITERIA })
+            navigation.navigate('LinkedSearch', { heading: 'Stöbern', criteria: EBOOK_CRITERIA })
           }
         />
       </CardList>

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
-import type { SearchType, SortOrder } from '../../../core/api/generated/types.gen';
+import type { Library, SearchType, SortOrder } from '../../../core/api/generated/types.gen';
 import { zMediaFormat, zSearchType } from '../../../core/api/generated/zod.gen';
+import { joinParts } from '../../../core/format/text';
+import { getBranchName } from '../../library/domain/branches';
+import { formatNames } from './formats';
 
 /** The server refuses longer queries. */
 export const MAX_QUERY_LENGTH = 200;
@@ -43,6 +46,18 @@ export function normalizeQuery(text: string): string {
   return [...text.replace(/\s+/g, ' ').trim()].slice(0, MAX_QUERY_LENGTH).join('');
 }
 
-export function hasFilters({ format, branchId, availableOnly }: SearchFilters): boolean {
-  return format !== null || branchId !== null || availableOnly;
+export function countFilters({ format, branchId, availableOnly }: SearchFilters): number {
+  return [format, branchId, availableOnly].filter(Boolean).length;
+}
+
+/** Names the active filters, such as `E-Book · Nur verfügbar`. */
+export function formatFilters(
+  { format, branchId, availableOnly }: SearchFilters,
+  library: Library | null,
+): string {
+  return joinParts([
+    format && formatNames[format].singular,
+    branchId && getBranchName(library, branchId),
+    availableOnly && 'Nur verfügbar',
+  ]);
 }

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import type { ApiClient } from '../../../core/api/apiClient';
-import type { CatalogTitle } from '../../../core/api/generated/types.gen';
 import { zAvailabilityList } from '../../../core/api/generated/zod.gen';
 import type { DeviceServices } from '../../../core/device/deviceServices';
 import { logError } from '../../../core/logError';
 import { createPersistedStore } from '../../../core/storage/persistedStore';
+import type { TitleSummary } from '../../catalog/domain/titles';
 import {
   createWishlistEntry,
   mergeEntries,
@@ -58,7 +58,7 @@ export function createWishlistService({
     availability,
     load: () => Promise.all([entries.load(), availability.load()]),
     addEntries,
-    addTitle: (title: CatalogTitle) =>
+    addTitle: (title: TitleSummary) =>
       addEntries([createWishlistEntry(title, ids.createUuid(), clock.now())]),
     removeTitle: (titleId: string) =>
       entries.update((current) => current.filter((entry) => entry.titleId !== titleId)),

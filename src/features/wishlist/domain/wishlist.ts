@@ -1,15 +1,16 @@
 import { z } from 'zod';
 
-import type { CatalogTitle } from '../../../core/api/generated/types.gen';
 import { zMediaFormat } from '../../../core/api/generated/zod.gen';
 import { UserError } from '../../../core/userError';
+import type { TitleSummary } from '../../catalog/domain/titles';
 
 /** Keeps the URL of the availability request below the limits of common proxies. */
 export const MAX_WISHLIST_LENGTH = 500;
 
 export const wishlistEntrySchema = z.object({
   id: z.string(),
-  titleId: z.string().min(1),
+  // The availability request separates ids with commas.
+  titleId: z.string().regex(/^[^,]{1,255}$/),
   snapshotTitle: z.string(),
   authors: z.array(z.string()),
   year: z.int().nullable(),
@@ -22,7 +23,7 @@ export const wishlistEntrySchema = z.object({
 
 export type WishlistEntry = z.infer<typeof wishlistEntrySchema>;
 
-export function createWishlistEntry(title: CatalogTitle, id: string, now: Date): WishlistEntry {
+export function createWishlistEntry(title: TitleSummary, id: string, now: Date): WishlistEntry {
   return {
     id,
     titleId: title.id,
@@ -34,6 +35,17 @@ export function createWishlistEntry(title: CatalogTitle, id: string, now: Date):
     addedAt: now.toISOString(),
     isWatched: false,
   };
+}
+
+export function toTitleSummary({
+  titleId,
+  snapshotTitle,
+  authors,
+  format,
+  year,
+  coverUrl,
+}: WishlistEntry): TitleSummary {
+  return { id: titleId, title: snapshotTitle, authors, format, year, coverUrl };
 }
 
 /**

@@ -1,0 +1,100 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+
+import { TextLink } from '../../../components/actions/TextLink';
+import { AvailabilityBadge } from '../../../components/catalog/AvailabilityBadge';
+import { Skeleton, SkeletonBlock } from '../../../components/feedback/Skeleton';
+import { Cover } from '../../../components/media/Cover';
+import { getCoverGradient } from '../../../components/media/coverDesign';
+import { coverDimensions } from '../../../components/media/coverDimensions';
+import { FormatBadge } from '../../../components/media/FormatBadge';
+import { AppText } from '../../../components/text/AppText';
+import { Badge, BadgeRow } from '../../../components/text/Badge';
+import type { TitleSummary } from '../../../features/catalog/domain/titles';
+import { spacing } from '../../../theme/metrics';
+import { useColors } from '../../../theme/useColors';
+import { useHeaderHeight } from './TitleHeader';
+import { useLinkedSearch } from './useLinkedSearch';
+
+const MAX_LINKED_AUTHOR_COUNT = 3;
+const LONG_TITLE_LENGTH = 60;
+
+export function TitleHero({ title }: { title: TitleSummary }) {
+  const colors = useColors();
+  const headerHeight = useHeaderHeight();
+  const searchFor = useLinkedSearch();
+  const [tint] = getCoverGradient(title.id);
+  const { availability } = title;
+
+  return (
+    <View style={styles.hero}>
+      <LinearGradient
+        colors={[tint, colors.background]}
+        style={[
+          styles.backdrop,
+          { top: -headerHeight, height: headerHeight + coverDimensions.hero.height + spacing.xl },
+        ]}
+      />
+      <Cover {...title} titleId={title.id} size="hero" />
+      <AppText
+        variant={title.title.length > LONG_TITLE_LENGTH ? 'heading' : 'display'}
+        role="heading"
+        centered
+        style={styles.title}
+      >
+        {title.title}
+      </AppText>
+      {title.subtitle ? (
+        <AppText color="onSurfaceVariant" centered style={styles.subtitle}>
+          {title.subtitle}
+        </AppText>
+      ) : null}
+      <View style={styles.authors}>
+        {title.authors.slice(0, MAX_LINKED_AUTHOR_COUNT).map((author) => (
+          <TextLink
+            key={author}
+            label={author}
+            accessibilityLabel={`Mehr von ${author}`}
+            onPress={() => searchFor('author', author)}
+          />
+        ))}
+      </View>
+      <BadgeRow centered>
+        <FormatBadge format={title.format} />
+        {title.year ? <Badge outlined label={String(title.year)} /> : null}
+        {availability && (
+          <AvailabilityBadge status={availability.status} dueDate={availability.nextDueDate} />
+        )}
+      </BadgeRow>
+    </View>
+  );
+}
+
+export function TitleHeroSkeleton() {
+  return (
+    <Skeleton accessibilityLabel="Titel wird geladen" style={[styles.hero, styles.skeleton]}>
+      <SkeletonBlock {...coverDimensions.hero} />
+      <SkeletonBlock width="70%" height={26} />
+      <SkeletonBlock width="40%" height={16} />
+      <SkeletonBlock width="55%" height={24} />
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', paddingBottom: spacing.lg },
+  backdrop: { position: 'absolute', left: -spacing.gutter, right: -spacing.gutter, opacity: 0.38 },
+  title: { alignSelf: 'stretch', marginTop: spacing.lg },
+  subtitle: { alignSelf: 'stretch', marginTop: 2 },
+  authors: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.lg,
+    minHeight: spacing.xl,
+    marginTop: -spacing.sm,
+    marginBottom: -2,
+  },
+  skeleton: { gap: spacing.md },
+});

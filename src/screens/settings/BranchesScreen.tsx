@@ -1,0 +1,77 @@
+import { FlatList, StyleSheet } from 'react-native';
+
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { OfflineState, RequestErrorState } from '../../components/feedback/RequestErrorState';
+import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
+import { StackHeader } from '../../components/layout/Header';
+import { Screen, ScrollScreen, useScrollContentStyle } from '../../components/layout/Screen';
+import type { Library } from '../../core/api/generated/types.gen';
+import { useIsOnline } from '../../core/device/DeviceContext';
+import { useLibrary, useLibraryQuery } from '../../features/library/application/LibraryContext';
+import { useLibraryTime } from '../../features/library/application/useLibraryTime';
+import { radii, spacing } from '../../theme/metrics';
+import { BranchCard } from './BranchCard';
+
+export function BranchesScreen() {
+  const library = useLibrary();
+  const query = useLibraryQuery();
+  const isOnline = useIsOnline();
+  const header = <StackHeader title="Standorte" />;
+
+  if (library) {
+    return (
+      <Screen header={header}>
+        <BranchList library={library} />
+      </Screen>
+    );
+  }
+  return (
+    <ScrollScreen header={header}>
+      {!isOnline && <OfflineState />}
+      {isOnline && query.isError && (
+        <RequestErrorState
+          title="Standorte nicht geladen"
+          error={query.error}
+          onRetry={() => void query.refetch()}
+        />
+      )}
+      {isOnline && query.isPending && (
+        <Skeleton accessibilityLabel="Standorte werden geladen" style={styles.cards}>
+          <SkeletonBlock width="100%" height={420} radius={radii.card} />
+          <SkeletonBlock width="100%" height={96} radius={radii.card} />
+        </Skeleton>
+      )}
+    </ScrollScreen>
+  );
+}
+
+function BranchList({ library }: { library: Library }) {
+  const contentStyle = useScrollContentStyle();
+  const now = useLibraryTime(library.timeZone);
+  return (
+    <FlatList
+      data={library.branches}
+      keyExtractor={(branch) => branch.id}
+      renderItem={({ item, index }) => (
+        <BranchCard
+          branch={item}
+          now={now}
+          supportsOpeningHours={library.capabilities.openingHours}
+          isInitiallyExpanded={index === 0}
+        />
+      )}
+      ListEmptyComponent={
+        <EmptyState
+          icon="business-outline"
+          title="Keine Standorte hinterlegt"
+          message="Adressen und Zeiten finden Sie auf der Website Ihrer Bibliothek."
+        />
+      }
+      contentContainerStyle={[contentStyle, styles.cards]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.md, paddingTop: spacing.xs },
+});
