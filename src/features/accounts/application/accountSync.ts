@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { ApiClient } from '../../../core/api/apiClient';
+import type { Loan, Reservation } from '../../../core/api/generated/types.gen';
 import type { DeviceServices, Unsubscribe } from '../../../core/device/deviceServices';
 import { getUserMessage } from '../../../core/userError';
 import { mergeLoanList } from '../../loans/domain/loanListMerge';
@@ -24,6 +25,9 @@ interface SectionResult {
   changes: Partial<AccountData>;
   failure?: SyncFailure;
 }
+
+type WritableLists = { loans: Loan[]; reservations: Reservation[] };
+type WritableSections = { [Name in keyof WritableLists]: { value: WritableLists[Name] } | null };
 
 /** By account id. An entry is absent until the account's first sync starts. */
 export type SyncState = Partial<Record<string, SyncStatus>>;
@@ -135,6 +139,20 @@ export function createAccountSync({ api, device, store, cache, sessions }: SyncD
     return syncAccount(accountId);
   }
 
+  /** Shows the result of a write at once, and then syncs what else the write has changed. */
+  function applyWrite<Name extends keyof WritableLists>(
+    accountId: string,
+    name: Name,
+    transform: (items: WritableLists[Name]) => WritableLists[Name],
+  ): void {
+    cache.updateData(accountId, (data) => {
+      const sections: WritableSections = data;
+      const section = sections[name];
+      return { ...data, [name]: section && { ...section, value: transform(section.value) } };
+    });
+    void restartSync(accountId);
+  }
+
   async function syncAll(): Promise<void> {
     await store.load();
     await Promise.all(store.getState().value.map((account) => syncAccount(account.id)));
@@ -160,5 +178,5 @@ export function createAccountSync({ api, device, store, cache, sessions }: SyncD
     };
   }
 
-  return { status, syncAccount, restartSync, cancelSync, syncAll, start };
+  return { status, syncAccount, restartSync, cancelSync, applyWrite, syncAll, start };
 }

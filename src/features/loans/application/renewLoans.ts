@@ -1,0 +1,68 @@
+import type { RenewalResult } from '../../../core/api/generated/types.gen';
+import { getUserMessage } from '../../../core/userError';
+import type { AccountServices } from '../../accounts/application/accountServices';
+import { getItemKey } from '../../accounts/domain/accountOverview';
+import type { OwnedLoan } from '../domain/loanList';
+import {
+  applyRenewalResult,
+  createRenewalRequest,
+  toRenewalOutcome,
+  type RenewalOutcome,
+  type RenewalOutcomes,
+} from '../domain/renewal';
+
+/** The ILS renews one loan at a time, so a larger request could exceed the request timeout. */
+export const RENEWAL_BATCH_SIZE = 10;
+
+async function renewAccountLoans(
+  { api, sessions, sync }: AccountServices,
+  accountId: string,
+  loans: readonly OwnedLoan[],
+): Promise<[string, RenewalOutcome][]> {
+  const results = new Map<string, RenewalResult>();
+  let failureReason = 'Die Bibliothek hat die Verlängerung nicht bestätigt.';
+  try {
+    for (let start = 0; start < loans.length; start += RENEWAL_BATCH_SIZE) {
+      const batch = loans.slice(start, start + RENEWAL_BATCH_SIZE).map(({ item }) => item);
+      const reply = await sessions.runWithSession(accountId, (token) =>
+        api.renewLoans(token, createRenewalRequest(batch)),
+      );
+      reply.results.forEach((result) => results.set(result.id, result));
+    }
+  } catch (error) {
+    failureReason = getUserMessage(error);
+  }
+
+  sync.applyWrite(accountId, 'loans', (cachedLoans) =>
+    cachedLoans.map((loan) => applyRenewalResult(loan, results.get(loan.id))),
+  );
+
+  return loans.map((loan) => {
+    const result = results.get(loan.item.id);
+    const { renewalsUsed } = loan.item;
+    return [
+      getItemKey(loan),
+      result
+        ? toRenewalOutcome(result)
+        : { status: 'unconfirmed', reason: failureReason, renewalsUsed },
+    ];
+  });
+}
+
+/** Renews `loans` as the member saw them, all cards in parallel. It does not reject. */
+export async function renewLoans(
+  services: AccountServices,
+  loans: readonly OwnedLoan[],
+): Promise<RenewalOutcomes> {
+  const accountIds = [...new Set(loans.map(({ account }) => account.id))];
+  const outcomesByAccount = await Promise.all(
+    accountIds.map((accountId) =>
+      renewAccountLoans(
+        services,
+        accountId,
+        loans.filter(({ account }) => account.id === accountId),
+      ),
+    ),
+  );
+  return Object.fromEntries(outcomesByAccount.flat());
+}

@@ -1,0 +1,81 @@
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { ErrorBanner } from '../../components/account/ErrorBanner';
+import { LockGate } from '../../components/account/LockGate';
+import { Button } from '../../components/actions/Button';
+import { OfflineBanner } from '../../components/feedback/Banner';
+import { Card } from '../../components/layout/Card';
+import { StackHeader } from '../../components/layout/Header';
+import { ScrollScreen } from '../../components/layout/Screen';
+import { useIsKeyboardVisible } from '../../components/layout/useIsKeyboardVisible';
+import { AppText } from '../../components/text/AppText';
+import { IconTile } from '../../components/text/IconTile';
+import { useDevice, useIsOnline } from '../../core/device/DeviceContext';
+import { useAccounts } from '../../features/accounts/application/AccountsContext';
+import { useSignInForm } from '../../features/accounts/application/useSignInForm';
+import { useLibrary } from '../../features/library/application/LibraryContext';
+import type { StackScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme/metrics';
+import { SignInFields } from './signIn/SignInFields';
+import { SignInLinks } from './signIn/SignInLinks';
+
+export function AddCardScreen({ navigation, route }: StackScreenProps<'AddCard'>) {
+  const { haptics } = useDevice();
+  const isOnline = useIsOnline();
+  const library = useLibrary();
+  const storedAccount = useAccounts().find(({ id }) => id === route.params?.accountId);
+  const title = storedAccount ? 'Neu anmelden' : 'Ausweis hinzufügen';
+  // The introduction yields its space, so that the fields and the button fit above the keyboard.
+  const isCompact = useIsKeyboardVisible();
+
+  // The form lives outside the gate: a lock during a visit to the password manager keeps its text.
+  const form = useSignInForm(storedAccount, () => {
+    haptics.play('success');
+    if (navigation.isFocused()) {
+      Keyboard.dismiss();
+      navigation.goBack();
+    }
+  });
+
+  return (
+    <LockGate>
+      <ScrollScreen
+        header={<StackHeader title={isCompact ? title : undefined} />}
+        contentContainerStyle={styles.content}
+      >
+        {!isCompact && (
+          <View style={styles.introduction}>
+            <IconTile icon={storedAccount ? 'key-outline' : 'card-outline'} size="large" />
+            <AppText variant="display" role="heading" centered style={styles.title}>
+              {title}
+            </AppText>
+            <AppText color="onSurfaceVariant" centered>
+              {storedAccount
+                ? `Geben Sie das aktuelle Passwort für „${storedAccount.displayName}“ ein.`
+                : `Melden Sie sich mit Ihrem Ausweis an${library ? `:\n${library.name}` : '.'}`}
+            </AppText>
+          </View>
+        )}
+        <Card style={styles.form}>
+          <SignInFields form={form} isNewCard={!storedAccount} />
+          {!isOnline && <OfflineBanner message="Anmelden ist gerade nicht möglich." />}
+          <ErrorBanner title="Anmeldung fehlgeschlagen" error={form.submission.error} />
+          <Button
+            label="Anmelden"
+            disabled={!isOnline}
+            loading={form.submission.isPending}
+            onPress={form.submission.run}
+          />
+        </Card>
+        <SignInLinks />
+      </ScrollScreen>
+    </LockGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+  introduction: { alignItems: 'center', gap: spacing.xs },
+  title: { marginTop: spacing.sm },
+  form: { gap: 14 },
+});
