@@ -115,7 +115,11 @@ paths:
             ETag: { required: true, schema: { type: string } }
             Cache-Control: { required: true, schema: { type: string } }
           content: { image/jpeg: { schema: { type: string, format: binary } } }
-        '304': { description: The image has not changed. }
+        '304':
+          description: The image has not changed.
+          headers:
+            ETag: { required: true, schema: { type: string } }
+            Cache-Control: { required: true, schema: { type: string } }
         default: { $ref: '#/components/responses/ErrorResponse' }
   /catalog/titles/{id}/fee:
     get:

@@ -45,6 +45,10 @@ var commands = []command{
 		name: "import", parameters: "FILE...", summary: "load MARC 21 files into the catalog",
 		minArgumentCount: 1, maxArgumentCount: math.MaxInt, run: runImport,
 	},
+	{
+		name: "sync", parameters: "[--full]", summary: "read the catalog's changes, or all of it, from the ILS",
+		maxArgumentCount: 2, run: runSync,
+	},
 }
 
 var errUsage = errors.New("unknown command or wrong number of arguments")

@@ -8,7 +8,11 @@ import (
 
 	"leselicht/server/internal/alert"
 	"leselicht/server/internal/auth"
+	"leselicht/server/internal/catalog"
+	"leselicht/server/internal/catalogsync"
+	"leselicht/server/internal/circulation"
 	"leselicht/server/internal/config"
+	"leselicht/server/internal/covers"
 	"leselicht/server/internal/koha"
 	"leselicht/server/internal/marc"
 	"leselicht/server/internal/metrics"
@@ -17,17 +21,23 @@ import (
 
 // Application holds the services that the commands share. It starts no goroutine and opens no index.
 type Application struct {
-	Config   config.Config
-	Logger   *slog.Logger
-	Now      func() time.Time
-	Database *mysql.Database
-	Metrics  *metrics.Metrics
-	Alerter  *alert.Alerter
-	Auth     *auth.Service
-	Mirror   *mysql.CatalogMirror
-	Mapper   marc.Mapper
-	// Koha is nil if the server has no ILS.
-	Koha *koha.Client
+	Config               config.Config
+	Logger               *slog.Logger
+	Now                  func() time.Time
+	Database             *mysql.Database
+	Metrics              *metrics.Metrics
+	Alerter              *alert.Alerter
+	Auth                 *auth.Service
+	Mirror               *mysql.CatalogMirror
+	Mapper               marc.Mapper
+	CirculationRetention circulation.Retention
+	Branches             *catalog.BranchDirectory
+	LiveCopies           *catalog.LiveCopies
+	Covers               *covers.Service
+	// Koha, Circulation and Sync are nil if the server has no ILS.
+	Koha        *koha.Client
+	Circulation *circulation.Service
+	Sync        *catalogsync.Syncer
 }
 
 // Open connects to the database, migrates it and builds the services.
@@ -54,10 +64,13 @@ func Open(ctx context.Context, configuration config.Config, logger *slog.Logger,
 		Limits:   configuration.LoginLimits,
 		Now:      now,
 	}
+	a.CirculationRetention = a.newCirculationRetention()
 	if configuration.Koha.IsConfigured() {
 		a.Koha = a.newKohaClient()
 		a.Auth.Members = a.Koha
+		a.Circulation = a.newCirculationService(a.Koha)
 	}
+	a.buildCatalogSourceServices()
 	return a, nil
 }
 

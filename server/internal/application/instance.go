@@ -26,6 +26,8 @@ func (a *Application) StartInstance(ctx context.Context) (*Instance, error) {
 		Search:          search.NewService(searchIndex, a.Mirror),
 		Circulation:     a.Circulation,
 		Auth:            a.Auth,
+		Branches:        a.Branches,
+		Covers:          a.Covers,
 		Catalog:         a.newCatalogService(),
 	}
 	handler, err := httpapi.NewRouter(server)

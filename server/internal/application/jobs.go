@@ -19,7 +19,13 @@ type job struct {
 }
 
 func (a *Application) listJobs() []job {
-	jobs := []job{{name: "purge", schedule: "@hourly", run: a.PurgeExpiredData}}
+	jobs := []job{
+		{name: "purge", schedule: "@hourly", run: a.PurgeExpiredData},
+		{name: "trim-covers", schedule: "@hourly", run: a.Covers.TrimCache},
+	}
+	if a.Sync != nil {
+		jobs = append(jobs, job{name: "sync", schedule: "@every 1m", run: a.Sync.RunScheduled})
+	}
 	return jobs
 }
 
@@ -51,6 +57,7 @@ func (a *Application) runJobs(ctx context.Context) error {
 func (a *Application) PurgeExpiredData(ctx context.Context) error {
 	return errors.Join(
 		a.Auth.PurgeExpiredData(ctx),
+		a.CirculationRetention.PurgeExpiredData(ctx),
 		mysql.NewAlertStore(a.Database).PurgeAlertKeys(ctx, a.Now().Add(-alert.KeyRetention)),
 	)
 }

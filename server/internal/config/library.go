@@ -12,6 +12,8 @@ import (
 	_ "time/tzdata" // The binary carries its time zones.
 
 	"go.yaml.in/yaml/v3"
+
+	"leselicht/server/internal/domain"
 )
 
 // Library is the content of library.yaml.
@@ -27,9 +29,16 @@ type Library struct {
 	Catalog     Catalog     `yaml:"catalog"`
 	Circulation Circulation `yaml:"circulation"`
 	Fees        Fees        `yaml:"fees"`
+	Covers      Covers      `yaml:"covers"`
+
+	Branches []Branch `yaml:"branches"`
+	// ClosingDays apply to every branch.
+	ClosingDays []ClosingPeriod `yaml:"closingDays"`
 
 	// Location is the loaded TimeZone.
 	Location *time.Location `yaml:"-"`
+	// BranchSettings is the parsed form of Branches and ClosingDays.
+	BranchSettings domain.BranchSettings `yaml:"-"`
 }
 
 // Links are the library's legal and help pages.
@@ -85,7 +94,8 @@ func ParseLibrary(content []byte) (Library, error) {
 		return Library{}, fmt.Errorf("timeZone %q is not an IANA time zone such as Europe/Berlin", library.TimeZone)
 	}
 	library.Location = location
-	return library, library.validate()
+	library.BranchSettings, err = parseBranchSettings(library.Branches, library.ClosingDays)
+	return library, errors.Join(err, library.validate())
 }
 
 func (l Library) validate() error {
@@ -100,6 +110,7 @@ func (l Library) validate() error {
 		l.Catalog.validate(),
 		l.Circulation.Validate(),
 		l.Fees.Validate(),
+		l.Covers.validate(),
 	)
 }
 

@@ -26,3 +26,19 @@ func ParseDate(text string) (Date, error) {
 func (d Date) FormatGerman() string {
 	return fmt.Sprintf("%s.%s.%s", d[8:10], d[5:7], d[0:4])
 }
+
+// AddDays returns the date dayCount days after a non-empty date.
+func (d Date) AddDays(dayCount int) Date {
+	return NewDate(d.toTime().AddDate(0, 0, dayCount), time.UTC)
+}
+
+// GetWeekday returns the weekday of a non-empty date.
+func (d Date) GetWeekday() time.Weekday {
+	return d.toTime().Weekday()
+}
+
+func (d Date) toTime() time.Time {
+	// NewDate and ParseDate return only valid dates.
+	midnight, _ := time.Parse(time.DateOnly, string(d))
+	return midnight
+}

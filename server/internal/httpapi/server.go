@@ -10,6 +10,7 @@ import (
 	"leselicht/server/internal/catalog"
 	"leselicht/server/internal/circulation"
 	"leselicht/server/internal/config"
+	"leselicht/server/internal/covers"
 	"leselicht/server/internal/httpapi/api"
 )
 
@@ -29,5 +30,6 @@ type Server struct {
 	Search  SearchService
 	// Circulation is nil if the server has no ILS.
 	Circulation *circulation.Service
-	Branches    catalog.BranchNameSource
+	Branches    *catalog.BranchDirectory
+	Covers      *covers.Service
 }

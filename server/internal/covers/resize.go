@@ -1,0 +1,50 @@
+package covers
+
+import (
+	"bytes"
+	"errors"
+	"image"
+	_ "image/gif" // Each decoder registers itself with package image.
+	"image/jpeg"
+	_ "image/png"
+
+	"golang.org/x/image/draw"
+	_ "golang.org/x/image/webp"
+)
+
+const (
+	// maxWidth and maxHeight suffice for the title detail on a screen of triple density.
+	maxWidth    = 480
+	maxHeight   = 720
+	jpegQuality = 80
+	// minSourceSide excludes the single pixel that some hosts send in place of a cover.
+	minSourceSide = 2
+	// maxSourcePixels bounds the memory for decoding, which the file size does not.
+	maxSourcePixels = 12_000_000
+)
+
+var errUnusableImage = errors.New("content is not an image of a supported format and size")
+
+// resizeImage returns a JPEG image within maxWidth and maxHeight. It never enlarges.
+func resizeImage(original []byte) ([]byte, error) {
+	size, _, err := image.DecodeConfig(bytes.NewReader(original))
+	if err != nil || min(size.Width, size.Height) < minSourceSide || size.Width > maxSourcePixels/size.Height {
+		return nil, errUnusableImage
+	}
+	source, _, err := image.Decode(bytes.NewReader(original))
+	if err != nil {
+		return nil, errUnusableImage
+	}
+	scale := min(1, maxWidth/float64(size.Width), maxHeight/float64(size.Height))
+	scaleSide := func(side int) int { return max(1, int(float64(side)*scale+0.5)) }
+	resized := image.NewRGBA(image.Rect(0, 0, scaleSide(size.Width), scaleSide(size.Height)))
+	// JPEG has no transparency.
+	draw.Draw(resized, resized.Bounds(), image.White, image.Point{}, draw.Src)
+	draw.BiLinear.Scale(resized, resized.Bounds(), source, source.Bounds(), draw.Over, nil)
+
+	var encoded bytes.Buffer
+	if err := jpeg.Encode(&encoded, resized, &jpeg.Options{Quality: jpegQuality}); err != nil {
+		return nil, err
+	}
+	return encoded.Bytes(), nil
+}
