@@ -3,6 +3,7 @@ package alert
 import (
 	"context"
 	"errors"
+	"strings"
 	"time"
 
 	"github.com/wneessen/go-mail"
@@ -27,15 +28,17 @@ func (s SMTPSender) SendAlert(ctx context.Context, alert domain.Alert) error {
 	message.Subject("[Leselicht] " + alert.Subject)
 	message.SetBodyString(mail.TypeTextPlain, alert.Body)
 
-	client, err := mail.NewClient(s.Config.Host, s.buildOptions()...)
+	client, err := mail.NewClient(s.Config.Host, s.buildOptions(message.GetFrom()[0].Address)...)
 	if err != nil {
 		return err
 	}
 	return client.DialAndSendWithContext(ctx, message)
 }
 
-func (s SMTPSender) buildOptions() []mail.Option {
-	options := []mail.Option{mail.WithPort(s.Config.Port), mail.WithTimeout(smtpTimeout)}
+func (s SMTPSender) buildOptions(senderAddress string) []mail.Option {
+	// Strict servers refuse the default greeting, the host name, unless it is fully qualified.
+	_, senderDomain, _ := strings.Cut(senderAddress, "@")
+	options := []mail.Option{mail.WithPort(s.Config.Port), mail.WithTimeout(smtpTimeout), mail.WithHELO(senderDomain)}
 	switch s.Config.TLS {
 	case config.SMTPImplicitTLS:
 		options = append(options, mail.WithSSL())
