@@ -49,6 +49,10 @@ var commands = []command{
 		name: "sync", parameters: "[--full]", summary: "read the catalog's changes, or all of it, from the ILS",
 		maxArgumentCount: 2, run: runSync,
 	},
+	{
+		name: "delete-member-data", parameters: "CARD", summary: "revoke a member's sessions and delete their data",
+		minArgumentCount: 1, maxArgumentCount: 1, needsSessionSecret: true, run: runDeleteMemberData,
+	},
 }
 
 var errUsage = errors.New("unknown command or wrong number of arguments")

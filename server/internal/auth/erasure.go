@@ -19,8 +19,9 @@ type Erasure struct {
 }
 
 // DeleteCardData revokes every session of the card's holder and deletes the card's login attempts.
-// Sessions identify the holder even if the ILS has deleted the member or replaced the card.
-func (s *Service) DeleteCardData(ctx context.Context, cardNumberInput string) (Erasure, error) {
+// Sessions identify the holder even if the ILS has deleted the member or replaced the card,
+// so deleteMemberData runs before they are deleted.
+func (s *Service) DeleteCardData(ctx context.Context, cardNumberInput string, deleteMemberData func(ctx context.Context, memberID string) error) (Erasure, error) {
 	cardNumber, err := parseCardNumber(cardNumberInput)
 	if err != nil {
 		return Erasure{}, errors.New("the card number must have 4 to 20 letters or digits")
@@ -39,6 +40,9 @@ func (s *Service) DeleteCardData(ctx context.Context, cardNumberInput string) (E
 		}
 	}
 	for _, memberID := range erasure.MemberIDs {
+		if err := deleteMemberData(ctx, memberID); err != nil {
+			return Erasure{}, err
+		}
 		sessionCount, err := s.Sessions.DeleteMemberSessions(ctx, memberID)
 		if err != nil {
 			return Erasure{}, err
