@@ -53,6 +53,7 @@ var commands = []command{
 		name: "delete-member-data", parameters: "CARD", summary: "revoke a member's sessions and delete their data",
 		minArgumentCount: 1, maxArgumentCount: 1, needsSessionSecret: true, run: runDeleteMemberData,
 	},
+	{name: "check", summary: "check the connection to Koha, its permissions and the fees", run: runCheck},
 }
 
 var errUsage = errors.New("unknown command or wrong number of arguments")

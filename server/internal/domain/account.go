@@ -62,8 +62,9 @@ type Reservation struct {
 	// Title and Author are the ILS's text, for a title that the catalog mirror lacks.
 	Title  string
 	Author string
-	// CopyKey is the LiveCopy.Key of the requested or assigned copy, or empty.
+	// CopyKey is the LiveCopy.Key of the requested or assigned copy, or empty. Volume is that copy's.
 	CopyKey        string
+	Volume         string
 	PickupBranchID string
 	CreatedAt      time.Time
 	Stage          ReservationStage
@@ -94,7 +95,8 @@ type LiveCopy struct {
 type Holdings struct {
 	// Suppressed is true if the library hides the title from its public catalog.
 	Suppressed bool
-	// Copies omits lost and withdrawn copies.
+	// Copies omits lost and withdrawn copies. It can include those that the public catalog hides.
+	// A copy without a barcode has an empty ID.
 	Copies []LiveCopy
 	// UnloanedCount counts every copy that is not on loan, even a lost one.
 	UnloanedCount int

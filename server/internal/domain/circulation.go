@@ -9,9 +9,9 @@ import (
 var (
 	// ErrIncompleteList means that the ILS sent a list that contradicts itself.
 	ErrIncompleteList = errors.New("list is incomplete")
-	// ErrWriteUnconfirmed means that a write may have reached the ILS, and may even take effect later.
-	// After any other error the write has had no effect.
-	ErrWriteUnconfirmed = errors.New("write is unconfirmed")
+	// ErrWritePending means that the ILS may still be processing a write, as after a timeout.
+	// After any other outage the write is over, and a read of the account shows whether it took effect.
+	ErrWritePending = errors.New("write may still take effect")
 )
 
 // CirculationCapabilities lists the optional methods of CirculationILS that a connector implements.
@@ -40,6 +40,8 @@ type AccountReader interface {
 	ListPastLoans(ctx context.Context, memberID string, page, pageSize int) (loans []PastLoan, hasMore bool, err error)
 	// ListReservations returns all open reservations of exactly this member.
 	ListReservations(ctx context.Context, memberID string) ([]Reservation, error)
+	// IsReservationCancelled reports whether the reservation was this member's and has been cancelled.
+	IsReservationCancelled(ctx context.Context, memberID, reservationID string) (bool, error)
 	// GetHoldings takes an empty memberID for an anonymous visitor. Errors: ErrTitleNotFound.
 	GetHoldings(ctx context.Context, memberID, titleID string) (Holdings, error)
 	// ListPickupBranches ignores order.PickupBranchID. Errors: ErrTitleNotFound.
@@ -49,7 +51,7 @@ type AccountReader interface {
 
 // AccountWriter changes a member's account. An ILS need not check ownership or the rules of its public
 // catalog, and need not detect a repeat, so the caller does all three. No method retries.
-// A refusal by the ILS has CodeRefused; an unknown outcome has ErrWriteUnconfirmed in its chain.
+// A refusal by the ILS has CodeRefused; see ErrWritePending for outages.
 type AccountWriter interface {
 	RenewLoan(ctx context.Context, memberID, loanID string) (Renewal, error)
 	PlaceReservation(ctx context.Context, order ReservationOrder) error

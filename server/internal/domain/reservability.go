@@ -38,7 +38,7 @@ func (r ReservationRules) GetReservability(title Title, copies []Copy) Reservabi
 	case !r.Enabled:
 		verdict.RefusalReason = "Vorbestellungen sind über die App nicht möglich."
 	case !title.LinkedToILS || title.IsDigital || len(candidates) == 0:
-		verdict.RefusalReason = "Dieser Titel kann nicht vorbestellt werden."
+		verdict.RefusalReason = ReasonNotReservable
 	default:
 		copyIDs := r.listReservableCopyIDs(candidates, verdict.RequiresCopyID)
 		verdict.Reservable = len(copyIDs) > 0

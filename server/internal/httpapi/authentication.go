@@ -20,6 +20,10 @@ func (s *Server) authenticateRequest(c *gin.Context) {
 	if !isRequired && !isOffered {
 		return
 	}
+	if s.Circulation == nil && route != "/auth/logout" {
+		writeError(c, domain.ErrNoILS)
+		return
+	}
 	scheme, token, _ := strings.Cut(header, " ")
 	if !strings.EqualFold(scheme, "Bearer") {
 		writeError(c, domain.ErrSessionExpired)

@@ -48,6 +48,10 @@ func writeError(c *gin.Context, err error) {
 		c.AbortWithStatus(statusClientClosedRequest)
 		return
 	}
+	if errors.Is(err, domain.ErrMemberNotFound) {
+		// The ILS has deleted the session's member, so only a new sign-in can help.
+		err = domain.ErrSessionExpired
+	}
 	_ = c.Error(err)
 	if c.Writer.Written() {
 		return

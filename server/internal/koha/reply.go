@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"maps"
+	"net/http"
 	"net/url"
 	"regexp"
 	"strconv"
@@ -29,6 +30,15 @@ func (e *apiError) Error() string {
 	return fmt.Sprintf("HTTP %d", e.status)
 }
 
+// errorPage is an error reply from a proxy or from Koha's web server.
+type errorPage struct {
+	status int
+}
+
+func (e *errorPage) Error() string {
+	return fmt.Sprintf("HTTP %d from a proxy or web server, not from the API", e.status)
+}
+
 // getAPIError returns the error reply in err's chain if it has the given status.
 func getAPIError(err error, status int) (*apiError, bool) {
 	errorReply, ok := errors.AsType[*apiError](err)
@@ -41,9 +51,14 @@ func hasStatus(err error, status int) bool {
 	return ok
 }
 
+// isGatewayFailure reports whether a proxy gave up on a call that Koha may still be processing.
+func isGatewayFailure(status int) bool {
+	return status == http.StatusBadGateway || status >= http.StatusGatewayTimeout
+}
+
 func parseErrorReply(response reply) error {
-	if !json.Valid(response.body) {
-		return fmt.Errorf("HTTP %d with a body that is not JSON", response.status)
+	if !json.Valid(response.body) || isGatewayFailure(response.status) {
+		return &errorPage{status: response.status}
 	}
 	var body struct {
 		Error               string          `json:"error"`
@@ -123,3 +138,11 @@ func parseID(text string) (int64, bool) {
 }
 
 func formatID(id int64) string { return strconv.FormatInt(id, 10) }
+
+// formatOptionalID returns "" for an id that was null.
+func formatOptionalID(id int64) string {
+	if id == 0 {
+		return ""
+	}
+	return formatID(id)
+}

@@ -56,8 +56,7 @@ func (t *tokenCache) invalidateToken(rejectedToken string) {
 // tokenError is Koha's refusal to issue a token. It hides the reply from getAPIError,
 // so that a caller cannot take it for the answer to its own call.
 type tokenError struct {
-	status int
-	cause  error
+	cause error
 }
 
 func (e *tokenError) Error() string { return e.cause.Error() }
@@ -80,7 +79,7 @@ func (c *Client) requestToken(ctx context.Context) (string, error) {
 		return "", err
 	}
 	if response.status != http.StatusOK {
-		return "", &tokenError{status: response.status, cause: parseErrorReply(response)}
+		return "", &tokenError{cause: parseErrorReply(response)}
 	}
 	var grant struct {
 		AccessToken string `json:"access_token"`
