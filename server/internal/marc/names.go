@@ -49,7 +49,7 @@ func formatPersonalName(field Field, name string) string {
 		return joinNonEmpty(" ", name, numeration, bynamePattern.FindString(cleanValue(field.getValue('c'))))
 	}
 	forename, suffix, _ := strings.Cut(rest, ",")
-	forename, surname, suffix = strings.TrimSpace(forename), strings.TrimSpace(surname), strings.TrimSpace(suffix)
+	forename, surname, suffix = strings.Trim(forename, linkingCharacters), trimPunctuation(surname), trimPunctuation(suffix)
 	if strings.ContainsAny(suffix, "0123456789") {
 		suffix = "" // Life dates.
 	}

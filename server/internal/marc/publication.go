@@ -64,8 +64,8 @@ func mapExtent(record Record) string {
 	if !strings.ContainsAny(extent, "0123456789") || strings.HasSuffix(extent, "-") {
 		return ""
 	}
-	extent = strings.NewReplacer("[", "", "]", "").Replace(trimPunctuation(extent))
-	return joinNonEmpty(" + ", extent, cleanPhrase(field.getValue('e')))
+	extent = strings.NewReplacer("[", "", "]", "").Replace(extent)
+	return joinNonEmpty(" + ", trimPunctuation(extent), cleanPhrase(field.getValue('e')))
 }
 
 // mapLanguage returns the German names of the languages of the content.

@@ -4,7 +4,6 @@ import (
 	"bufio"
 	"bytes"
 	"compress/gzip"
-	"errors"
 	"fmt"
 	"io"
 
@@ -69,11 +68,7 @@ func NewReader(source io.Reader) (Reader, error) {
 		return nil, err
 	}
 	input := bufio.NewReaderSize(transform.NewReader(uncompressed, unicode.BOMOverride(transform.Nop)), bufferSize)
-	prefix, err := peekPrefix(input, formatProbeLength)
-	if err != nil {
-		return nil, err
-	}
-	if bytes.HasPrefix(bytes.TrimSpace(prefix), []byte("<")) {
+	if bytes.HasPrefix(bytes.TrimSpace(peekPrefix(input, formatProbeLength)), []byte("<")) {
 		return newXMLReader(input), nil
 	}
 	return &iso2709Reader{input: input}, nil
@@ -81,21 +76,14 @@ func NewReader(source io.Reader) (Reader, error) {
 
 func decompress(input *bufio.Reader) (io.Reader, error) {
 	const gzipMagic = "\x1f\x8b"
-	prefix, err := peekPrefix(input, len(gzipMagic))
-	if err != nil {
-		return nil, err
-	}
-	if string(prefix) != gzipMagic {
+	if string(peekPrefix(input, len(gzipMagic))) != gzipMagic {
 		return input, nil
 	}
 	return gzip.NewReader(input)
 }
 
 // peekPrefix returns up to length bytes without consuming them.
-func peekPrefix(input *bufio.Reader, length int) ([]byte, error) {
-	prefix, err := input.Peek(length)
-	if errors.Is(err, io.EOF) {
-		return prefix, nil
-	}
-	return prefix, err
+func peekPrefix(input *bufio.Reader, length int) []byte {
+	prefix, _ := input.Peek(length) // The error recurs when reading reaches it.
+	return prefix
 }

@@ -20,10 +20,10 @@ func mapSubjects(record Record) (subjects, keywords []string) {
 	for field := range record.getFields("600", "610", "611", "630", "648", "650", "651", "655", "689") {
 		if heading := formatHeading(field); isDisplayedHeading(field, heading) {
 			subjects = appendDistinct(subjects, heading)
+			hiddenTerms = append(hiddenTerms, field.getValues('x')...)
 		} else {
 			hiddenTerms = append(hiddenTerms, heading)
 		}
-		hiddenTerms = append(hiddenTerms, field.getValues('x')...)
 	}
 	for _, value := range record.getValues("653", 'a') {
 		if prefix, term := cutTradePrefix(value); prefix == "" || slices.Contains(keywordPrefixes, prefix) {

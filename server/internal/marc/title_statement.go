@@ -34,13 +34,13 @@ func mapTitleStatement(record Record) titleStatement {
 		case 'a':
 			part, subtitle = cutSubtitle(cleanValue(subfield.Value))
 		case 'n', 'p':
-			part, subtitle = cutSubtitle(cutResponsibility(cleanValue(subfield.Value)))
+			part, subtitle = cutSubtitle(cutResponsibility(subfield.Value))
 			part = cleanPartName(part, subfield.Code)
 			if part == "" {
 				separator = partSeparator
 			}
 		case 'b':
-			subtitle = cutResponsibility(cleanValue(subfield.Value))
+			subtitle = subfield.Value
 		}
 		subtitles = appendDistinct(subtitles, cleanPhrase(subtitle))
 		if part != "" {
