@@ -36,7 +36,7 @@ function findChromium(): string {
 export function launchBrowser(): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-background-networking'],
+    args: ['--disable-background-networking', '--disable-gpu'],
   });
 }
 

@@ -2,6 +2,7 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -34,6 +35,11 @@ export function Dock({ state, descriptors, navigation, insets }: BottomTabBarPro
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[styles.frame, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.6]}
+        style={styles.scrim}
+      />
       <View
         role="tablist"
         style={[
@@ -103,6 +109,15 @@ const styles = StyleSheet.create({
     bottom: 0,
     paddingHorizontal: spacing.gutter,
     pointerEvents: 'box-none',
+  },
+  // Fades the content out, so that none shows between the dock and the screen's edge.
+  scrim: {
+    position: 'absolute',
+    top: -spacing.sm,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: 'none',
   },
   dock: {
     flexDirection: 'row',

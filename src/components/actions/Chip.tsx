@@ -105,7 +105,12 @@ const styles = StyleSheet.create({
   container: { maxWidth: 260 },
   disabled: { opacity: 0.5 },
   chip: { borderRadius: radii.chip + 2 },
-  label: { ...typography.label, marginVertical: 11, marginLeft: 14, marginRight: 14 },
+  label: {
+    ...typography.label,
+    marginVertical: 11,
+    marginLeft: spacing.md,
+    marginRight: spacing.md,
+  },
   labelAfterIcon: { marginLeft: 6 },
   count: {
     position: 'absolute',

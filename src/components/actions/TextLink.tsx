@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   link: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.xs,
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,

@@ -64,11 +64,23 @@ export const TitleRow = memo(function TitleRow({
               {title.subtitle}
             </AppText>
           ) : null}
-          {authors || title.year ? (
-            <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={2}>
-              {joinParts([authors, title.year])}
-            </AppText>
-          ) : null}
+          <View style={styles.byline}>
+            {authors ? (
+              <AppText
+                variant="secondary"
+                color="onSurfaceVariant"
+                numberOfLines={1}
+                style={styles.authors}
+              >
+                {authors}
+              </AppText>
+            ) : null}
+            {title.year ? (
+              <AppText variant="secondary" color="onSurfaceVariant">
+                {authors ? `· ${title.year}` : title.year}
+              </AppText>
+            ) : null}
+          </View>
         </View>
         <BadgeRow>
           <FormatBadge format={title.format} />
@@ -83,5 +95,7 @@ export const TitleRow = memo(function TitleRow({
 });
 
 const styles = StyleSheet.create({
+  byline: { flexDirection: 'row', gap: spacing.xs },
+  authors: { flexShrink: 1 },
   content: { flex: 1, gap: spacing.xs + 2 },
 });

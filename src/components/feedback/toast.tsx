@@ -27,7 +27,7 @@ interface ToastContent {
 const VISIBILITY_MS = 4500;
 const VISIBILITY_WITH_ACTION_MS = 8000;
 /** Clears the dock, and the action bar of a stack screen. */
-const BOTTOM_OFFSET = 92;
+const BOTTOM_OFFSET = 80;
 
 /** Shows a toast in place of the current one and announces it to screen readers. */
 export function showToast(content: ToastContent): void {
@@ -48,7 +48,7 @@ function ToastCard({
   return (
     <View
       aria-hidden={!isVisible}
-      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
+      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors[tone] }]}
     >
       <IconTile icon={toneIcons[tone]} tone={tone} />
       <View style={styles.text}>
@@ -78,7 +78,11 @@ const toastConfig: ToastConfig = { card: (params) => <ToastCard {...params} /> }
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
-    <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <Toast
+      config={toastConfig}
+      position="bottom"
+      bottomOffset={Math.max(insets.bottom, spacing.md) + BOTTOM_OFFSET}
+    />
   );
 }
 

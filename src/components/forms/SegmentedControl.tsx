@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', padding: 3, borderRadius: radii.control },
   segment: {
     flexGrow: 1,
+    minWidth: '27%',
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

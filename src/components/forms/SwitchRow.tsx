@@ -18,7 +18,7 @@ export function SwitchRow({ title, description, icon, ...switchProps }: SwitchRo
       title={title}
       description={description}
       icon={icon}
-      trailing={<Switch aria-label={title} {...switchProps} />}
+      trailing={<Switch aria-label={title} hitSlop={12} {...switchProps} />}
     />
   );
 }

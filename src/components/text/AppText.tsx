@@ -20,6 +20,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
+      android_hyphenationFrequency="normal"
       {...textProps}
       style={[
         typography[variant],

@@ -1,38 +1,72 @@
-import { StyleSheet, View } from 'react-native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Cover } from '../../components/media/Cover';
-import { spacing } from '../../theme/metrics';
+import { coverDimensions } from '../../components/media/coverDimensions';
+import { AppText } from '../../components/text/AppText';
+import { Icon, type IconName } from '../../components/text/Icon';
+import { coverGradients, coverOverlays } from '../../theme/coverColors';
+import { shadows, spacing } from '../../theme/metrics';
 
-/** An illustration of the portal's three kinds of media. The ids only select the colors. */
+/** An illustration of the portal's three kinds of media. */
 export function CoverFan() {
   return (
-    <View style={styles.fan}>
-      <View style={styles.left}>
-        <Cover titleId="listen" title="Hören" format="audiobook" coverUrl={null} size="shelf" />
-      </View>
-      <View style={styles.center}>
-        <Cover
-          titleId="read"
-          title="Lesen, wo Sie wollen"
-          format="ebook"
-          coverUrl={null}
-          size="shelf"
-        />
-      </View>
-      <View style={styles.right}>
-        <Cover titleId="browse" title="Blättern" format="magazine" coverUrl={null} size="shelf" />
-      </View>
+    <View aria-hidden style={styles.fan}>
+      <FanCover icon="headset" label="Hören" gradient={coverGradients[0]} style={styles.left} />
+      <FanCover icon="book" label="Lesen" gradient={coverGradients[1]} style={styles.center} />
+      <FanCover
+        icon="newspaper"
+        label="Blättern"
+        gradient={coverGradients[5]}
+        style={styles.right}
+      />
     </View>
   );
 }
 
+interface FanCoverProps {
+  icon: IconName;
+  label: string;
+  gradient: readonly [string, string];
+  style: ViewStyle;
+}
+
+function FanCover({ icon, label, gradient, style }: FanCoverProps) {
+  return (
+    <View style={[styles.cover, style]}>
+      <LinearGradient
+        colors={gradient}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={styles.face}
+      >
+        <View style={styles.disc}>
+          <Icon name={icon} size={32} color="onGradient" />
+        </View>
+        <AppText variant="title" color="onGradient" allowFontScaling={false}>
+          {label}
+        </AppText>
+      </LinearGradient>
+    </View>
+  );
+}
+
+const { width, height, radius } = coverDimensions.shelf;
+
 const styles = StyleSheet.create({
   fan: { flexDirection: 'row', justifyContent: 'center', paddingVertical: spacing.sm },
-  left: {
-    transform: [{ translateX: 34 }, { translateY: 4 }, { rotate: '-9deg' }, { scale: 0.84 }],
+  cover: { width, height, borderRadius: radius, overflow: 'hidden', boxShadow: shadows.floating },
+  face: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  disc: {
+    width: 64,
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 32,
+    backgroundColor: coverOverlays.motif,
   },
+  left: { transform: [{ translateX: 18 }, { translateY: 6 }, { rotate: '-8deg' }, { scale: 0.8 }] },
   center: { zIndex: 1 },
   right: {
-    transform: [{ translateX: -34 }, { translateY: 4 }, { rotate: '9deg' }, { scale: 0.84 }],
+    transform: [{ translateX: -18 }, { translateY: 6 }, { rotate: '8deg' }, { scale: 0.8 }],
   },
 });

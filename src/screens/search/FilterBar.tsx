@@ -74,7 +74,7 @@ export function FilterBar({
       <ChipRow>
         {filterCount > 0 && (
           <Chip
-            label={String(filterCount)}
+            label={`${filterCount} Filter`}
             icon="close"
             accessibilityLabel={`${filterCount} Filter zurücksetzen`}
             onPress={() => changeFilters(NO_FILTERS)}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ScalePressable } from '../../components/actions/ScalePressable';
 import { SectionHeader } from '../../components/layout/SectionHeader';
@@ -10,8 +10,13 @@ import { formatNames, MEDIA_FORMATS } from '../../features/catalog/domain/format
 import { radii, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
 
+/** The window width, at font scale 1, from which the longest label fits in half of it. */
+const MIN_TWO_COLUMN_WIDTH = 360;
+
 export function FormatTiles({ onSelect }: { onSelect: (format: MediaFormat) => void }) {
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const tileWidth = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? '48.8%' : '100%';
   return (
     <>
       <SectionHeader title="Stöbern" />
@@ -23,7 +28,11 @@ export function FormatTiles({ onSelect }: { onSelect: (format: MediaFormat) => v
             onPress={() => onSelect(format)}
             style={[
               styles.tile,
-              { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+              {
+                width: tileWidth,
+                backgroundColor: colors.surface,
+                borderColor: colors.outlineVariant,
+              },
             ]}
           >
             <IconTile icon={formatIcons[format]} />
@@ -36,11 +45,13 @@ export function FormatTiles({ onSelect }: { onSelect: (format: MediaFormat) => v
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  // Two columns, or one where a label does not fit in half the width.
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
+  },
   tile: {
-    flexGrow: 1,
-    minWidth: '48%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

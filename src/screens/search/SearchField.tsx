@@ -7,7 +7,7 @@ import { radii } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
 
 const placeholders: Record<SearchType, string> = {
-  all: 'Titel, Person, Thema oder ISBN',
+  all: 'Titel, Person, Thema, ISBN',
   title: 'Titel oder Reihe',
   author: 'Name der Person',
   subject: 'Thema oder Schlagwort',

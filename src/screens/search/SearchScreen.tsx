@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { IconButton } from '../../components/actions/IconButton';
 import { SettingsButton, TabHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import type { SortOrder } from '../../core/api/generated/types.gen';
@@ -9,6 +10,7 @@ import { useSearchQuery } from '../../features/catalog/application/catalogQuerie
 import { useSearchForm } from '../../features/catalog/application/useSearchForm';
 import type { SearchCriteria } from '../../features/catalog/domain/searchCriteria';
 import { useLibrary } from '../../features/library/application/LibraryContext';
+import type { TabScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
 import { FilterBar } from './FilterBar';
 import { SearchField } from './SearchField';
@@ -16,7 +18,7 @@ import { SearchHome } from './SearchHome';
 import { SearchResults } from './SearchResults';
 import { Suggestions } from './Suggestions';
 
-export function SearchScreen() {
+export function SearchScreen({ navigation }: TabScreenProps<'Search'>) {
   const library = useLibrary();
   const isOnline = useIsOnline();
   const form = useSearchForm();
@@ -64,6 +66,11 @@ export function SearchScreen() {
     <Screen
       header={
         <TabHeader overline={library?.name} title="Suche">
+          <IconButton
+            icon="location-outline"
+            accessibilityLabel="Öffnungszeiten und Kontakt"
+            onPress={() => navigation.navigate('Branches')}
+          />
           <SettingsButton />
         </TabHeader>
       }

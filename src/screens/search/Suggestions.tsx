@@ -33,7 +33,12 @@ export function Suggestions({ query, type, onSelect }: SuggestionsProps) {
       contentContainerStyle={useScrollContentStyle()}
     >
       <CardList style={styles.list}>
-        <QueryRow icon="search-outline" query={`„${query}“`} onPress={() => onSelect(query)} />
+        <QueryRow
+          icon="search-outline"
+          query={query}
+          detail="Alle Treffer"
+          onPress={() => onSelect(query)}
+        />
         {suggestions.map((suggestion) => (
           <QueryRow
             key={`${suggestion.type}:${suggestion.text}`}

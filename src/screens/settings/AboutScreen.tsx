@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import appIcon from '../../../assets/icon.png';
+import appIcon from '../../../assets/logo.png';
 import { useOpenInBrowser } from '../../components/actions/useOpenInBrowser';
 import { Card, CardList } from '../../components/layout/Card';
 import { StackHeader } from '../../components/layout/Header';

@@ -72,19 +72,19 @@ export function NotificationSettings() {
         <SwitchRow
           icon="bag-check-outline"
           title="Abholbereit"
-          description="Eine Vorbestellung liegt für Sie bereit"
+          description="Ihre Vorbestellung ist da"
           {...bindSwitch('notifyReservationReady')}
         />
         <SwitchRow
           icon="lock-closed-outline"
           title="Nicht mehr verlängerbar"
-          description="Jemand hat Ihre Ausleihe vorbestellt"
+          description="Jemand hat vorbestellt"
           {...bindSwitch('notifyRenewalBlocked')}
         />
         <SwitchRow
           icon="heart-outline"
           title="Wieder im Regal"
-          description="Ein beobachteter Titel ist zurück"
+          description="Für beobachtete Titel"
           {...bindSwitch('notifyTitleAvailable')}
         />
       </CardList>

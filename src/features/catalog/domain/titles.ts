@@ -47,6 +47,11 @@ export function formatShareText(
   );
 }
 
+/** Labels a bare volume number; a designation such as `Heft 3` has its own label. */
+export function formatSeriesRole(volume: string | null): string {
+  return joinParts(['Reihe', volume?.replace(/^\d+$/, 'Band $&')]);
+}
+
 /** Lists the bibliographic facts that the record has, as label and value. */
 export function listFacts(
   title: CatalogTitle,

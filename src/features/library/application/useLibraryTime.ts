@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer } from 'react';
 
 import { useAppStatus, useDevice } from '../../../core/device/DeviceContext';
 import { type LocalDateTime, toLocalDateTime } from '../domain/openingHours';
@@ -9,15 +9,12 @@ const MINUTE_MS = 60_000;
 export function useLibraryTime(timeZone: string): LocalDateTime {
   const { clock } = useDevice();
   const appStatus = useAppStatus();
-  const [now, setNow] = useState(() => clock.now());
+  const [tickCount, countTick] = useReducer((count: number) => count + 1, 0);
 
-  useEffect(() => {
-    const nextMinute = (Math.floor(now.getTime() / MINUTE_MS) + 1) * MINUTE_MS;
-    return clock.startTimer(
-      () => setNow(clock.now()),
-      Math.max(0, nextMinute - clock.now().getTime()),
-    );
-  }, [clock, now, appStatus]);
+  useEffect(
+    () => clock.startTimer(countTick, MINUTE_MS - (clock.now().getTime() % MINUTE_MS)),
+    [clock, tickCount, appStatus],
+  );
 
-  return toLocalDateTime(now, timeZone);
+  return toLocalDateTime(clock.now(), timeZone);
 }

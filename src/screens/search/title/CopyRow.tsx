@@ -4,13 +4,13 @@ import { AvailabilityBadge } from '../../../components/catalog/AvailabilityBadge
 import { rowStyles } from '../../../components/layout/RowPressable';
 import { AppText } from '../../../components/text/AppText';
 import type { Copy } from '../../../core/api/generated/types.gen';
+import { formatDate } from '../../../core/format/dates';
 import { joinParts } from '../../../core/format/text';
-import { spacing } from '../../../theme/metrics';
 
 export function CopyRow({ copy }: { copy: Copy }) {
   const location = joinParts([copy.shelfMark, copy.volume]);
   return (
-    <View accessible style={[rowStyles.row, styles.row]}>
+    <View accessible style={rowStyles.row}>
       <View style={styles.text}>
         <AppText variant="bodyStrong">{copy.branchName}</AppText>
         {location ? (
@@ -19,13 +19,19 @@ export function CopyRow({ copy }: { copy: Copy }) {
           </AppText>
         ) : null}
       </View>
-      <AvailabilityBadge status={copy.status} dueDate={copy.dueDate} />
+      <View style={styles.status}>
+        <AvailabilityBadge status={copy.status} dueDate={null} />
+        {copy.status === 'on_loan' && copy.dueDate ? (
+          <AppText variant="secondary" color="onSurfaceVariant">
+            bis {formatDate(copy.dueDate)}
+          </AppText>
+        ) : null}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The badge moves below the text when both do not fit on one line.
-  row: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 6, columnGap: spacing.xs },
-  text: { maxWidth: '100%' },
+  text: { flex: 1 },
+  status: { alignItems: 'flex-end', gap: 2, maxWidth: '52%' },
 });

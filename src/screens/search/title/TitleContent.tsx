@@ -1,15 +1,17 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { type ScrollHandlerProcessed } from 'react-native-reanimated';
 
 import { Button } from '../../../components/actions/Button';
-import { Banner, OfflineBanner } from '../../../components/feedback/Banner';
+import { OfflineBanner } from '../../../components/feedback/Banner';
 import { CardRow } from '../../../components/layout/Card';
 import { useScrollContentStyle } from '../../../components/layout/Screen';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { IconText } from '../../../components/text/IconText';
 import type { TitleWithCopies } from '../../../core/api/generated/types.gen';
 import { useIsOnline } from '../../../core/device/DeviceContext';
 import { formatDateTime } from '../../../core/format/dates';
+import { formatCount } from '../../../core/format/numbers';
 import { sortCopies } from '../../../features/catalog/domain/titles';
 import { spacing } from '../../../theme/metrics';
 import { CopyRow } from './CopyRow';
@@ -54,12 +56,7 @@ export function TitleContent({ detail, isOutdated, onRefresh, onScroll }: TitleC
           <TitleHero title={title} />
           {title.details?.summary ? <ExpandableText text={title.details.summary} /> : null}
           {copies.length > 0 && (
-            <>
-              <SectionHeader
-                title={copies.length > 1 ? `${copies.length} Exemplare` : 'Exemplar'}
-              />
-              <CopiesAgeBanner detail={detail} isOutdated={isOutdated} onRefresh={onRefresh} />
-            </>
+            <CopiesHeader detail={detail} isOutdated={isOutdated} onRefresh={onRefresh} />
           )}
         </>
       }
@@ -83,28 +80,28 @@ export function TitleContent({ detail, isOutdated, onRefresh, onScroll }: TitleC
   );
 }
 
-function CopiesAgeBanner({ detail, isOutdated, onRefresh }: Omit<TitleContentProps, 'onScroll'>) {
+function CopiesHeader({ detail, isOutdated, onRefresh }: Omit<TitleContentProps, 'onScroll'>) {
   const isOnline = useIsOnline();
+  const showsAge = isOnline && (isOutdated || !detail.copiesLive);
   const ageText = `Stand: ${formatDateTime(detail.copiesUpdatedAt)}`;
-  if (!isOnline) {
-    return <OfflineBanner message={ageText} style={styles.banner} />;
-  }
-  if (detail.copiesLive && !isOutdated) {
-    return null;
-  }
   return (
-    <Banner
-      tone="neutral"
-      icon="time-outline"
-      title={ageText}
-      message="Die Verfügbarkeit kann sich seitdem geändert haben."
-      actions={[{ label: 'Aktualisieren', onPress: onRefresh }]}
-      style={styles.banner}
-    />
+    <>
+      <SectionHeader
+        title={formatCount(detail.copies.length, 'Exemplar', 'Exemplare')}
+        action={showsAge ? { label: 'Aktualisieren', onPress: onRefresh } : undefined}
+      />
+      {!isOnline && <OfflineBanner message={ageText} style={styles.banner} />}
+      {showsAge && (
+        <View style={styles.age}>
+          <IconText icon="time-outline" text={`${ageText} Uhr`} />
+        </View>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { marginBottom: spacing.md },
+  age: { marginTop: -spacing.sm, marginBottom: 10, paddingHorizontal: 2 },
   showAll: { marginTop: spacing.md },
 });

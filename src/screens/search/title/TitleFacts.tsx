@@ -6,8 +6,7 @@ import { FactRow } from '../../../components/layout/FactRow';
 import { ListRow } from '../../../components/layout/ListRow';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import type { CatalogTitle, TitleDetails } from '../../../core/api/generated/types.gen';
-import { joinParts } from '../../../core/format/text';
-import { listFacts } from '../../../features/catalog/domain/titles';
+import { formatSeriesRole, listFacts } from '../../../features/catalog/domain/titles';
 import { spacing } from '../../../theme/metrics';
 import { useLinkedSearch } from './useLinkedSearch';
 
@@ -38,7 +37,7 @@ export function TitleFacts({ title, details }: { title: CatalogTitle; details: T
                 key={`series-${index}`}
                 icon="library-outline"
                 title={name}
-                description={joinParts(['Reihe', volume])}
+                description={formatSeriesRole(volume)}
                 onPress={() => searchFor('title', name)}
               />
             ))}
@@ -47,7 +46,7 @@ export function TitleFacts({ title, details }: { title: CatalogTitle; details: T
                 key={`person-${index}`}
                 icon="person-outline"
                 title={name}
-                description={role ?? undefined}
+                description={role ?? 'Weitere Titel dieser Person'}
                 onPress={() => searchFor('author', name)}
               />
             ))}

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/actions/IconButton';
 import { showErrorToast } from '../../../components/feedback/showErrorToast';
 import { StackHeader } from '../../../components/layout/Header';
+import { coverDimensions } from '../../../components/media/coverDimensions';
+import { AppText } from '../../../components/text/AppText';
 import { useDevice } from '../../../core/device/DeviceContext';
 import { formatShareText, type TitleSummary } from '../../../features/catalog/domain/titles';
 import { useLibrary } from '../../../features/library/application/LibraryContext';
@@ -16,6 +18,8 @@ import { useColors } from '../../../theme/useColors';
 
 const FADE_DISTANCE = 48;
 const BAR_HEIGHT = 62;
+/** The scroll offset at which the title below the cover passes under the header. */
+const HERO_TITLE_OFFSET = coverDimensions.hero.height + 16;
 
 export function useHeaderHeight(): number {
   return useSafeAreaInsets().top + BAR_HEIGHT;
@@ -33,6 +37,14 @@ export function TitleHeader({ title, scrollOffset }: TitleHeaderProps) {
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), [0, FADE_DISTANCE], [0, 1], 'clamp'),
   }));
+  const titleStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(
+      scrollOffset.get() - HERO_TITLE_OFFSET,
+      [0, FADE_DISTANCE],
+      [0, 1],
+      'clamp',
+    ),
+  }));
 
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
@@ -44,6 +56,11 @@ export function TitleHeader({ title, scrollOffset }: TitleHeaderProps) {
           fadeStyle,
         ]}
       />
+      <Animated.View aria-hidden style={[styles.title, { top: insets.top }, titleStyle]}>
+        <AppText variant="title" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+          {title?.title}
+        </AppText>
+      </Animated.View>
       <StackHeader>{title && <TitleActions title={title} />}</StackHeader>
     </View>
   );
@@ -88,5 +105,6 @@ function TitleActions({ title }: { title: TitleSummary }) {
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  title: { position: 'absolute', bottom: 0, left: 72, right: 120, justifyContent: 'center' },
   background: { borderBottomWidth: 1 },
 });

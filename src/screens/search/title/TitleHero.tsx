@@ -12,12 +12,19 @@ import { AppText } from '../../../components/text/AppText';
 import { Badge, BadgeRow } from '../../../components/text/Badge';
 import type { TitleSummary } from '../../../features/catalog/domain/titles';
 import { spacing } from '../../../theme/metrics';
+import type { TextVariant } from '../../../theme/typography';
 import { useColors } from '../../../theme/useColors';
 import { useHeaderHeight } from './TitleHeader';
 import { useLinkedSearch } from './useLinkedSearch';
 
 const MAX_LINKED_AUTHOR_COUNT = 3;
-const LONG_TITLE_LENGTH = 60;
+
+function getTitleVariant({ length }: string): TextVariant {
+  if (length > 110) {
+    return 'title';
+  }
+  return length > 50 ? 'heading' : 'display';
+}
 
 export function TitleHero({ title }: { title: TitleSummary }) {
   const colors = useColors();
@@ -36,12 +43,7 @@ export function TitleHero({ title }: { title: TitleSummary }) {
         ]}
       />
       <Cover {...title} titleId={title.id} size="hero" />
-      <AppText
-        variant={title.title.length > LONG_TITLE_LENGTH ? 'heading' : 'display'}
-        role="heading"
-        centered
-        style={styles.title}
-      >
+      <AppText variant={getTitleVariant(title.title)} role="heading" centered style={styles.title}>
         {title.title}
       </AppText>
       {title.subtitle ? (
