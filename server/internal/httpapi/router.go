@@ -36,6 +36,7 @@ func NewRouter(server *Server) (http.Handler, error) {
 		newRateLimiter(server.Config.RequestsPerSecond, time.Now).limitRate,
 		limitBodySize,
 		limitDuration,
+		dropEmptySearchParameters,
 		server.authenticateRequest,
 	)
 	router.NoRoute(func(c *gin.Context) { writeError(c, errUnknownRoute) })

@@ -3,6 +3,10 @@ package httpapi
 import (
 	"cmp"
 	"context"
+	"maps"
+	"slices"
+
+	"github.com/gin-gonic/gin"
 
 	"leselicht/server/internal/domain"
 	"leselicht/server/internal/httpapi/api"
@@ -64,7 +68,16 @@ func (s *Server) ListNewTitles(ctx context.Context, request api.ListNewTitlesReq
 	}, nil
 }
 
-// parseSearchRequest treats an empty parameter, as in "format=", like an absent one.
+// dropEmptySearchParameters lets a client send an unused filter as "available=", which the
+// generated binding would refuse.
+func dropEmptySearchParameters(c *gin.Context) {
+	if c.FullPath() == "/catalog/search" {
+		parameters := c.Request.URL.Query()
+		maps.DeleteFunc(parameters, func(_ string, values []string) bool { return slices.Equal(values, []string{""}) })
+		c.Request.URL.RawQuery = parameters.Encode()
+	}
+}
+
 func parseSearchRequest(parameters api.SearchCatalogParams) (domain.SearchRequest, error) {
 	searchType, err := parseSearchType(parameters.Type)
 	if err != nil {

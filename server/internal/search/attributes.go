@@ -32,23 +32,17 @@ type attributes struct {
 	titleWordCount uint16
 }
 
-// storedAttributes are the members of attributes that the index stores, in their encoded order.
-type storedAttributes [attributeCount]string
-
-func newAttributes(title domain.Title) storedAttributes {
+// encodeAttributes returns the stored form, which decodes faster than JSON when the server starts.
+func encodeAttributes(title domain.Title) []byte {
 	shortTitleWords := splitWords(cmp.Or(title.SortTitle, title.Title))
-	return storedAttributes{
+	return []byte(strings.Join([]string{
 		getPhraseKey(splitWords(title.Title)),
 		getPhraseKey(shortTitleWords),
 		getSortKey(shortTitleWords),
 		string(title.AddedDate),
 		strconv.Itoa(title.Year),
 		string(title.Format),
-	}
-}
-
-func (values storedAttributes) encode() []byte {
-	return []byte(strings.Join(values[:], attributeSeparator))
+	}, attributeSeparator))
 }
 
 func decodeAttributes(titleID, encoded string) (attributes, error) {

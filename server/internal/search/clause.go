@@ -15,23 +15,17 @@ const (
 	stopWordsPercentage = 10
 )
 
-type lookupKind int
-
-const (
-	lookupTerm lookupKind = iota
-	// lookupPrefix selects every term that starts with the lookup's term.
-	lookupPrefix
-	// lookupHead selects the reversed stems of the compounds that end with the lookup's term.
-	lookupHead
-)
+// fullNameScore is less than what two words gain by occurring in the title instead of a name.
+const fullNameScore = 280
 
 // lookup selects terms of one index field.
 type lookup struct {
 	indexField string
-	kind       lookupKind
 	term       string
-	score      int
-	inTitle    bool
+	// isPrefix selects every term that starts with term.
+	isPrefix bool
+	score    int
+	inTitle  bool
 }
 
 // clause matches the titles that any of its lookups selects. Lookups are in descending order of
@@ -47,15 +41,30 @@ func buildClauses(parsed query) []clause {
 	case parsed.isBlank():
 		return nil
 	case parsed.isbnPrefix != "":
-		return []clause{{lookups: []lookup{{indexField: isbnField, kind: lookupPrefix, term: parsed.isbnPrefix}}}}
+		return []clause{{lookups: []lookup{{indexField: isbnField, term: parsed.isbnPrefix, isPrefix: true}}}}
 	case len(parsed.words) == 0:
 		return []clause{{}}
 	}
-	clauses := make([]clause, len(parsed.words))
-	for index, value := range parsed.words {
-		clauses[index] = buildWordClause(value, fieldsBySearchType[parsed.searchType])
+	fields := fieldsBySearchType[parsed.searchType]
+	var clauses []clause
+	for _, value := range parsed.words {
+		clauses = append(clauses, buildWordClause(value, fields))
+	}
+	if len(parsed.words) > 1 && slices.Contains(fields, authorField) {
+		clauses = append(clauses, buildFullNameClause(parsed.words))
 	}
 	return clauses
+}
+
+// buildFullNameClause prefers Thomas Mann to a title that has a Thomas and another Mann. A name is
+// two adjacent words, or the whole query.
+func buildFullNameClause(words []queryWord) clause {
+	result := clause{optional: true}
+	for index, value := range words {
+		term := getFullNameTerm(value.word, words[(index+1)%len(words)].word)
+		result.lookups = append(result.lookups, lookup{indexField: fullNameField, term: term, score: fullNameScore})
+	}
+	return result
 }
 
 func buildHoldingClause(branchID string, availableOnly bool) clause {
@@ -68,7 +77,7 @@ func buildCompletionClause(value word, field textField, incomplete bool) clause 
 	if incomplete {
 		result.addPrefixLookup(field, value.transliterated)
 	} else {
-		result.addLookup(field, exactPercentage, lookup{indexField: field.words, term: value.transliterated})
+		result.addLookup(field, exactPercentage, lookup{indexField: field.words, term: getWordTerm(value.transliterated)})
 	}
 	return result
 }
@@ -77,7 +86,7 @@ func buildWordClause(value queryWord, fields []textField) clause {
 	result := clause{optional: value.optional}
 	for _, field := range fields {
 		if value.optional {
-			result.addLookup(field, stopWordsPercentage, lookup{indexField: field.words, term: value.folded})
+			result.addLookup(field, stopWordsPercentage, lookup{indexField: field.words, term: getWordTerm(value.folded)})
 			continue
 		}
 		result.addWholeWordLookups(field, value.word)
@@ -91,18 +100,18 @@ func buildWordClause(value queryWord, fields []textField) clause {
 }
 
 func (c *clause) addWholeWordLookups(field textField, value word) {
-	c.addLookup(field, exactPercentage, lookup{indexField: field.words, term: value.transliterated})
+	c.addLookup(field, exactPercentage, lookup{indexField: field.words, term: getWordTerm(value.transliterated)})
 	if field.stems != "" {
 		c.addLookup(field, variantPercentage, lookup{indexField: field.stems, term: stem(value.folded)})
 	} else if value.folded != value.transliterated {
-		c.addLookup(field, variantPercentage, lookup{indexField: field.words, term: value.folded})
+		c.addLookup(field, variantPercentage, lookup{indexField: field.words, term: getWordTerm(value.folded)})
 	}
 }
 
 // addPartialWordLookups matches the start and the end of longer words, never their middle.
 func (c *clause) addPartialWordLookups(field textField, value queryWord) {
 	spelling := value.transliterated
-	matchesCompounds := field.reversedStems != "" && !isNumber(spelling)
+	matchesCompounds := field.heads != "" && !isNumber(spelling)
 	isNameInitial := field == authorField && len(spelling) == 1
 	isHyphenated := value.joined.folded != ""
 	isModifierCandidate := len(spelling) > minModifierLength || isHyphenated && len(spelling) == minModifierLength
@@ -111,16 +120,12 @@ func (c *clause) addPartialWordLookups(field textField, value queryWord) {
 		c.addPrefixLookup(field, spelling)
 	}
 	if head := stem(value.folded); matchesCompounds && len(head) >= minHeadLength {
-		c.addLookup(field, headPercentage, lookup{indexField: field.reversedStems, kind: lookupHead, term: reverse(head)})
+		c.addLookup(field, headPercentage, lookup{indexField: field.heads, term: head})
 	}
 }
 
 func (c *clause) addPrefixLookup(field textField, prefix string) {
-	if len(prefix) <= maxInitialLength {
-		c.addLookup(field, prefixPercentage, lookup{indexField: field.initials, term: prefix})
-	} else {
-		c.addLookup(field, prefixPercentage, lookup{indexField: field.words, kind: lookupPrefix, term: prefix})
-	}
+	c.addLookup(field, prefixPercentage, lookup{indexField: field.words, term: getPrefixTerm(prefix), isPrefix: true})
 }
 
 // addLookup ignores a lookup in an index field that the textField lacks.

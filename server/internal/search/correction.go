@@ -13,8 +13,9 @@ const (
 	// maxCorrectedWordCount and maxTypoCount bound the work for a query without hits.
 	maxCorrectedWordCount = 20
 	maxTypoCount          = 3
-	// maxTrialCount is the number of corrections of one query that are run and compared.
-	maxTrialCount = 6
+	// Corrections are run until maxComparedCount of them have hits, or maxTrialCount have been run.
+	maxComparedCount = 5
+	maxTrialCount    = 30
 )
 
 // correction is a query in which one word is replaced.
@@ -24,26 +25,27 @@ type correction struct {
 	titleCount int
 }
 
-// correctQuery returns a similar query that has hits. found is false if parsed has hits itself, or
+// correctQuery returns a similar query that has hits, by replacing at most typoCount words.
+// found is false if parsed has hits itself, or
 // if no correction has any. Filters play no part: a word is not misspelled because its titles are on loan.
-func (s *snapshot) correctQuery(parsed query, speller *speller) (corrected query, found bool, err error) {
+func (s *snapshot) correctQuery(parsed query, proposers []proposer, typoCount int) (corrected query, found bool, err error) {
 	if len(parsed.words) > maxCorrectedWordCount {
 		return query{}, false, nil
 	}
 	evidence, err := s.collectEvidence(parsed)
-	if err != nil || len(evidence.unknownWords) > maxTypoCount {
+	if err != nil || len(evidence.unknownWords) > typoCount {
 		return query{}, false, err
 	}
 	if len(evidence.unknownWords) == 0 && evidence.intersectKnownWords(word{}).Any() {
 		return query{}, false, nil
 	}
-	for _, propose := range []proposer{speller.proposeOneEdit, proposeSplits, speller.proposeTwoEdits} {
+	for _, propose := range proposers {
 		corrections, err := s.listCorrections(parsed, evidence, propose)
 		if err != nil {
 			return query{}, false, err
 		}
 		if len(corrections) > 0 && len(evidence.unknownWords) > 1 {
-			return s.correctQuery(corrections[0].query, speller)
+			return s.correctQuery(corrections[0].query, proposers, typoCount-1)
 		}
 		if corrected, found, err = s.chooseCorrection(corrections); found || err != nil {
 			return corrected, found, err
@@ -103,11 +105,11 @@ func (s *snapshot) listCorrections(parsed query, evidence evidence, propose prop
 	}
 	var corrections []correction
 	for _, suspect := range suspects {
-		context := evidence.intersectKnownWords(suspect)
-		if isNumber(suspect.folded) || context.None() {
+		candidates := evidence.intersectKnownWords(suspect)
+		if isNumber(suspect.folded) || candidates.None() {
 			continue
 		}
-		titleCounts, err := propose(s, suspect, context)
+		titleCounts, err := propose(s, suspect, candidates)
 		if err != nil {
 			return nil, err
 		}
@@ -125,14 +127,20 @@ func (s *snapshot) listCorrections(parsed query, evidence evidence, propose prop
 
 // chooseCorrection runs the first corrections and returns the one with the best first hit.
 func (s *snapshot) chooseCorrection(corrections []correction) (best query, found bool, err error) {
-	bestScore := 0
+	bestScore, comparedCount := 0, 0
 	for _, candidate := range corrections[:min(len(corrections), maxTrialCount)] {
 		list, err := s.findHits(hitRequest{query: candidate.query, order: compareByRelevance, limit: 1})
 		if err != nil {
 			return query{}, false, err
 		}
-		if len(list.hits) > 0 && list.hits[0].score > bestScore {
+		if len(list.hits) == 0 {
+			continue
+		}
+		if list.hits[0].score > bestScore {
 			best, found, bestScore = candidate.query, true, list.hits[0].score
+		}
+		if comparedCount++; comparedCount == maxComparedCount {
+			break
 		}
 	}
 	return best, found, nil

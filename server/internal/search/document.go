@@ -5,7 +5,6 @@ import (
 	"strconv"
 	"strings"
 
-	"github.com/blevesearch/bleve/v2/analysis"
 	"github.com/blevesearch/bleve/v2/document"
 	indexapi "github.com/blevesearch/bleve_index_api"
 
@@ -23,23 +22,8 @@ var formatWords = map[domain.Format]string{
 	domain.FormatMusicCD:   "Musik CD",
 }
 
-// termList is an analysis.Analyzer that yields prepared terms, so that a text is split once for
-// all the index fields that derive from it.
-type termList []string
-
-func (terms termList) Analyze([]byte) analysis.TokenStream {
-	distinctTerms := slices.Compact(slices.Sorted(slices.Values(terms)))
-	tokens := make([]analysis.Token, len(distinctTerms))
-	stream := make(analysis.TokenStream, len(distinctTerms))
-	for index, term := range distinctTerms {
-		tokens[index].Term = []byte(term)
-		stream[index] = &tokens[index]
-	}
-	return stream
-}
-
 // documentTerms are the terms of one title by index field.
-type documentTerms map[string]termList
+type documentTerms map[string][]string
 
 func buildDocument(record domain.CatalogRecord) *document.Document {
 	title := record.Title
@@ -47,7 +31,7 @@ func buildDocument(record domain.CatalogRecord) *document.Document {
 	terms.addTexts(titleField, title.Title)
 	terms.addTexts(subtitleField, title.Subtitle)
 	terms.addTexts(subtitleField, title.OtherTitles...)
-	terms.addTexts(authorField, listNames(title)...)
+	terms.addNames(listNames(title))
 	for _, series := range title.Series {
 		terms.addTexts(seriesField, series.Name, series.Volume)
 	}
@@ -62,11 +46,9 @@ func buildDocument(record domain.CatalogRecord) *document.Document {
 
 	result := document.NewDocument(title.ID)
 	for name, list := range terms {
-		result.AddField(document.NewTextFieldCustom(name, nil, nil, indexapi.IndexField|indexapi.SkipFreqNorm, list))
+		result.AddField(newTermField(name, list))
 	}
-	result.AddField(document.NewTextFieldCustom(
-		attributesField, nil, newAttributes(title).encode(), indexapi.StoreField, termList{},
-	))
+	result.AddField(document.NewTextFieldWithIndexingOptions(attributesField, nil, encodeAttributes(title), indexapi.StoreField))
 	return result
 }
 
@@ -100,6 +82,15 @@ func (terms documentTerms) addHoldings(record domain.CatalogRecord) {
 	}
 }
 
+func (terms documentTerms) addNames(names []string) {
+	terms.addTexts(authorField, names...)
+	for _, name := range names {
+		if words := splitWords(name); len(words) > 1 {
+			terms.add(fullNameField, getFullNameTerm(words[0], words[len(words)-1]))
+		}
+	}
+}
+
 func (terms documentTerms) addTexts(field textField, texts ...string) {
 	for _, text := range texts {
 		for _, value := range splitIndexedWords(text) {
@@ -114,16 +105,11 @@ func (terms documentTerms) addWord(field textField, value word) {
 	if field.words == "" {
 		return
 	}
-	if field.reversedStems != "" && len(wordStem) >= minModifierLength+minHeadLength {
-		terms.add(field.reversedStems, reverse(wordStem))
-	}
+	terms.add(field.heads, listHeads(wordStem)...)
 	// "C++" is also a hit for "C".
 	bareSpelling := strings.TrimRight(value.folded, "+#")
 	for _, spelling := range slices.Compact([]string{value.transliterated, value.folded, bareSpelling}) {
-		terms.add(field.words, spelling)
-		for length := 1; length <= min(len(spelling), maxInitialLength); length++ {
-			terms.add(field.initials, spelling[:length])
-		}
+		terms.add(field.words, listWordTerms(spelling)...)
 	}
 	if !isNumber(value.folded) {
 		spellings := []string{value.written, value.transliterated, removeDiacritics(value.written)}

@@ -7,27 +7,23 @@ const (
 	isbnField = "isbn"
 	// spellingField holds the words to which a typo can be corrected.
 	spellingField = "spelling"
+	// fullNameField holds getFullNameTerm of the first and last word of each name.
+	fullNameField = "fullName"
 	// holdingField holds the terms of getHoldingTerm.
 	holdingField = "holding"
 	// attributesField is stored, not indexed.
 	attributesField = "attributes"
 )
 
-// maxInitialLength is the longest prefix that is indexed as a term of its own. Such prefixes
-// have too many completions to enumerate for a query.
-const maxInitialLength = 3
-
 // textField is a searchable part of a title. Each non-empty name is an index field.
 type textField struct {
 	// weight is the score of a word that matches exactly.
 	weight int
-	// words holds the transliterated and the folded spelling of each word.
+	// words holds listWordTerms of the transliterated and the folded spelling of each word.
 	words string
 	stems string
-	// reversedStems holds the stems of possible compounds, backwards.
-	reversedStems string
-	// initials holds the prefixes of each word up to maxInitialLength.
-	initials string
+	// heads holds listHeads of each stem.
+	heads string
 }
 
 var (
@@ -35,11 +31,9 @@ var (
 	subtitleField = newTextField("subtitle", 700)
 	seriesField   = newTextField("series", 600)
 	subjectField  = newTextField("subject", 500)
+	keywordField  = newTextField("keyword", 300)
 	// Names are neither inflected nor compounds.
-	authorField  = textField{weight: 850, words: "author.words", initials: "author.initials"}
-	keywordField = textField{
-		weight: 300, words: "keyword.words", stems: "keyword.stems", reversedStems: "keyword.reversedStems",
-	}
+	authorField = textField{weight: 850, words: "author.words"}
 	// descriptionField holds the summary, publisher, year, audience and format.
 	descriptionField = textField{weight: 100, stems: "description.stems"}
 )
@@ -54,13 +48,7 @@ var fieldsBySearchType = map[domain.SearchType][]textField{
 }
 
 func newTextField(name string, weight int) textField {
-	return textField{
-		weight:        weight,
-		words:         name + ".words",
-		stems:         name + ".stems",
-		reversedStems: name + ".reversedStems",
-		initials:      name + ".initials",
-	}
+	return textField{weight: weight, words: name + ".words", stems: name + ".stems", heads: name + ".heads"}
 }
 
 // getHoldingTerm returns the term of the titles that are held, or available, at a branch.
@@ -70,4 +58,9 @@ func getHoldingTerm(branchID string, available bool) string {
 		return "available:" + branchID
 	}
 	return "held:" + branchID
+}
+
+// getFullNameTerm is the same for "Thomas Mann" and "Mann, Thomas".
+func getFullNameTerm(first, last word) string {
+	return min(first.folded, last.folded) + " " + max(first.folded, last.folded)
 }

@@ -20,7 +20,24 @@ type hitList struct {
 	hits       []match
 	totalCount int
 	// formatCounts ignores the format filter and omits formats without hits.
-	formatCounts map[domain.Format]int
+	formatCounts   map[domain.Format]int
+	correctedQuery string
+}
+
+// findCorrectedHits is findHits, with a corrected query if that of request matches no title.
+func (s *snapshot) findCorrectedHits(request hitRequest, proposers []proposer) (hitList, error) {
+	list, err := s.findHits(request)
+	if err != nil || len(list.formatCounts) > 0 {
+		return list, err
+	}
+	corrected, found, err := s.correctQuery(request.query, proposers, maxTypoCount)
+	if err != nil || !found {
+		return list, err
+	}
+	request.query = corrected
+	list, err = s.findHits(request)
+	list.correctedQuery = corrected.text
+	return list, err
 }
 
 func (s *snapshot) findHits(request hitRequest) (hitList, error) {

@@ -19,15 +19,8 @@ const (
 	pollInterval  = 500 * time.Millisecond
 	retryInterval = 3 * time.Second
 	// changeBatchSize bounds the memory that indexing takes.
-	changeBatchSize = 2000
+	changeBatchSize = 1500
 )
-
-var errNotReady = &domain.Error{
-	Code:       domain.CodeUnavailable,
-	Message:    "Die Suche wird gerade vorbereitet. Bitte versuchen Sie es gleich noch einmal.",
-	RetryAfter: 5 * time.Second,
-	Cause:      errors.New("search index has not caught up with the catalog mirror"),
-}
 
 // Index is a search index on local disk that follows the catalog mirror. Queries see only states
 // in which it had caught up.
@@ -42,8 +35,7 @@ type Index struct {
 	// storeSnapshot is the published snapshot if that belongs to store, else nil.
 	storeSnapshot *snapshot
 
-	publishedMutex sync.Mutex
-	published      *snapshot
+	published publishedSnapshot
 }
 
 // NewIndex returns an Index that owns directory and replaces its content when that is unusable.
@@ -90,18 +82,14 @@ func (i *Index) CatchUp(ctx context.Context) error {
 
 // CheckReady returns an error until the index has caught up for the first time.
 func (i *Index) CheckReady(context.Context) error {
-	view, err := i.acquireSnapshot()
-	if err == nil {
-		view.release()
-	}
-	return err
+	return i.published.read(func(*snapshot) error { return nil })
 }
 
 // Close releases the index. Queries in progress complete.
 func (i *Index) Close() error {
 	i.writeMutex.Lock()
 	defer i.writeMutex.Unlock()
-	i.publish(nil)
+	i.published.replace(nil)
 	return i.closeStore()
 }
 
@@ -117,11 +105,11 @@ func (i *Index) prepareStore(mirror domain.MirrorState) error {
 		return fmt.Errorf("another process uses the same DATA_DIRECTORY: %w", err)
 	}
 	if err == nil {
-		if err = i.store.checkOrigin(mirror); err == nil {
+		if err = i.checkContent(mirror); err == nil {
 			return nil
 		}
-		// The published titles are not those of this mirror.
-		i.publish(nil)
+		// Unlike a deleted index, this one must not serve during the rebuild.
+		i.published.replace(nil)
 	}
 	if errors.Is(err, bleve.ErrorIndexPathDoesNotExist) {
 		i.logger.Info("building the search index")
@@ -133,6 +121,15 @@ func (i *Index) prepareStore(mirror domain.MirrorState) error {
 	}
 	i.store, err = createStore(i.directory, mirror.MirrorID)
 	return err
+}
+
+func (i *Index) checkContent(mirror domain.MirrorState) error {
+	if i.published.hasFailedRead.Swap(false) {
+		if err := i.store.verifySegments(); err != nil {
+			return err
+		}
+	}
+	return i.store.checkOrigin(mirror)
 }
 
 func (i *Index) applyPendingChanges(ctx context.Context) error {
@@ -168,29 +165,8 @@ func (i *Index) publishStore() error {
 		i.logger.Info("search index is ready", "revision", i.store.checkpoint.Revision)
 	}
 	i.storeSnapshot = view
-	i.publish(view)
+	i.published.replace(view)
 	return nil
-}
-
-func (i *Index) publish(view *snapshot) {
-	i.publishedMutex.Lock()
-	previous := i.published
-	i.published = view
-	i.publishedMutex.Unlock()
-	if previous != nil {
-		previous.release()
-	}
-}
-
-// acquireSnapshot returns the published snapshot, which the caller releases.
-func (i *Index) acquireSnapshot() (*snapshot, error) {
-	i.publishedMutex.Lock()
-	defer i.publishedMutex.Unlock()
-	if i.published == nil {
-		return nil, errNotReady
-	}
-	i.published.reader.AddRef()
-	return i.published, nil
 }
 
 func (i *Index) closeStore() error {

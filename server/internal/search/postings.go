@@ -42,15 +42,12 @@ func (r *postingsReader) visitLookup(selection lookup, visit func(documents []ui
 	if err != nil {
 		return err
 	}
-	if selection.kind == lookupTerm {
+	if !selection.isPrefix {
 		return r.visitPostings(dictionary, selection.term, visit)
 	}
 	// No UTF-8 text contains the byte 0xff, so it bounds the terms with this prefix.
 	terms := dictionary.AutomatonIterator(nil, []byte(selection.term), []byte(selection.term+"\xff"))
 	return visitTerms(terms, func(term string) error {
-		if selection.kind == lookupHead && !isModifier(reverse(term[len(selection.term):])) {
-			return nil
-		}
 		return r.visitPostings(dictionary, term, visit)
 	})
 }

@@ -8,8 +8,12 @@ import (
 	"leselicht/server/internal/domain"
 )
 
-// minISBNPrefixLength is the number of digits from which a partial ISBN is searched.
-const minISBNPrefixLength = 7
+const (
+	// minISBNPrefixLength is the number of digits from which a partial ISBN is searched.
+	minISBNPrefixLength = 7
+	// minSinglePrefixLength is the length from which a query of one word is also a prefix.
+	minSinglePrefixLength = 3
+)
 
 var (
 	isbnLabelPattern     = regexp.MustCompile(`(?i)^\s*isbn(?:[ -]?1[03]\b)?`)
@@ -17,7 +21,7 @@ var (
 )
 
 // stopWords improve a title's score but need not occur in it: "Krimi von Fitzek".
-var stopWords = strings.Fields(`der die das des dem den ein eine einer eines einem einen und oder von vom
+var stopWords = newStringSet(`der die das des dem den ein eine einer eines einem einen und oder von vom
 	fur uber mit im in am an auf aus zu zum zur bei band bd teil folge the of and`)
 
 // query is a parsed query text.
@@ -88,7 +92,7 @@ func listQueryWords(groups []wordGroup) []queryWord {
 		}
 		for _, part := range group {
 			words = slices.DeleteFunc(words, func(other queryWord) bool { return other.written == part.written })
-			words = append(words, queryWord{word: part, joined: joined, optional: slices.Contains(stopWords, part.folded)})
+			words = append(words, queryWord{word: part, joined: joined, optional: stopWords[part.folded]})
 		}
 	}
 	if len(words) == 0 {
@@ -96,7 +100,7 @@ func listQueryWords(groups []wordGroup) []queryWord {
 	}
 	// A number is complete, and so is a very short word on its own: "Es" does not mean "Essen".
 	last := &words[len(words)-1]
-	last.incomplete = !isNumber(last.folded) && (len(words) > 1 || len(last.transliterated) >= maxInitialLength)
+	last.incomplete = !isNumber(last.folded) && (len(words) > 1 || len(last.transliterated) >= minSinglePrefixLength)
 
 	if !slices.ContainsFunc(words, func(value queryWord) bool { return !value.optional }) {
 		for index := range words {

@@ -14,6 +14,8 @@ const (
 	exactTitleScore = 1_000_000
 	// phraseScore is for several words that occur in the title in the order of the query.
 	phraseScore = 600
+	// containedTitleScore is for a query that has the whole title and more: "Goethe Faust".
+	containedTitleScore = 300
 	// titleStartScore and coverageScore order titles whose words match equally well. Their sum is
 	// less than the difference between a title word and a name.
 	titleStartScore = 15
@@ -47,8 +49,16 @@ func scoreWholeTitle(parsed *query, hit match) int {
 	}
 	if len(parsed.words) > 1 && strings.Contains(title.titleKey, parsed.phraseKey) {
 		score += phraseScore
+	} else if containsWords(parsed.phraseKey, title.shortTitleKey) {
+		score += containedTitleScore
 	}
 	return score
+}
+
+// containsWords reports whether the phrase key part occurs in the phrase key text as whole words.
+func containsWords(text, part string) bool {
+	before, after, found := strings.Cut(text, part)
+	return found && (before == "" || strings.HasSuffix(before, " ")) && (after == "" || strings.HasPrefix(after, " "))
 }
 
 func compareByRelevance(a, b match) int {

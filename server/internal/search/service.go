@@ -16,14 +16,14 @@ const (
 // Service finds titles in the index and reads their records from the mirror.
 // Its methods fail with domain.CodeUnavailable until the index is ready.
 type Service struct {
-	index   *Index
-	catalog domain.CatalogReader
-	speller *speller
+	index     *Index
+	catalog   domain.CatalogReader
+	proposers []proposer
 }
 
 // NewService returns a Service for an index that follows catalog.
 func NewService(index *Index, catalog domain.CatalogReader) *Service {
-	return &Service{index: index, catalog: catalog, speller: newSpeller()}
+	return &Service{index: index, catalog: catalog, proposers: newProposers()}
 }
 
 // SearchTitles returns one page of hits. A query that matches no title is corrected if possible.
@@ -31,13 +31,18 @@ func (s *Service) SearchTitles(ctx context.Context, request domain.SearchRequest
 	if err := checkQueryLength(request.Query); err != nil {
 		return domain.SearchResult{}, err
 	}
-	list, correctedQuery, err := s.findCorrectedHits(hitRequest{
+	selection := hitRequest{
 		query:         parseQuery(request.Query, request.Type),
 		format:        request.Format,
 		branchID:      request.BranchID,
 		availableOnly: request.AvailableOnly,
 		order:         ordersBySort[request.Sort],
 		limit:         getHitLimit(request.Page),
+	}
+	var list hitList
+	err := s.index.published.read(func(view *snapshot) (err error) {
+		list, err = view.findCorrectedHits(selection, s.proposers)
+		return err
 	})
 	if err != nil {
 		return domain.SearchResult{}, err
@@ -50,41 +55,21 @@ func (s *Service) SearchTitles(ctx context.Context, request domain.SearchRequest
 		RecordPage:     page,
 		TotalCount:     list.totalCount,
 		FormatCounts:   list.formatCounts,
-		CorrectedQuery: correctedQuery,
+		CorrectedQuery: list.correctedQuery,
 	}, nil
 }
 
 // ListNewTitles returns one page of the titles by acquisition date, newest first.
 func (s *Service) ListNewTitles(ctx context.Context, page int) (domain.RecordPage, error) {
-	view, err := s.index.acquireSnapshot()
-	if err != nil {
-		return domain.RecordPage{}, err
-	}
-	defer view.release()
-	hits, err := view.findNewHits(getHitLimit(page))
+	var hits []match
+	err := s.index.published.read(func(view *snapshot) (err error) {
+		hits, err = view.findNewHits(getHitLimit(page))
+		return err
+	})
 	if err != nil {
 		return domain.RecordPage{}, err
 	}
 	return s.loadPage(ctx, hits, page)
-}
-
-func (s *Service) findCorrectedHits(request hitRequest) (list hitList, correctedQuery string, err error) {
-	view, err := s.index.acquireSnapshot()
-	if err != nil {
-		return hitList{}, "", err
-	}
-	defer view.release()
-	list, err = view.findHits(request)
-	if err != nil || len(list.formatCounts) > 0 {
-		return list, "", err
-	}
-	corrected, found, err := view.correctQuery(request.query, s.speller)
-	if err != nil || !found {
-		return list, "", err
-	}
-	request.query = corrected
-	list, err = view.findHits(request)
-	return list, corrected.text, err
 }
 
 // getHitLimit includes the first hit of the next page, which shows that there is one.

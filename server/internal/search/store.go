@@ -36,8 +36,14 @@ func getScorchConfig() map[string]any {
 	return map[string]any{
 		// Without a timeout, opening an index that another process has locked blocks forever.
 		"bolt_timeout": "1s",
-		// Every segment adds to the time of every query, so merge earlier than by default.
-		"scorchMergePlanOptions": map[string]any{"MaxSegmentsPerTier": 2, "TierGrowth": 8, "FloorSegmentSize": 500},
+		"scorchMergePlanOptions": map[string]any{
+			// Every segment adds to the time of every query, so merge earlier than by default.
+			"MaxSegmentsPerTier": 2,
+			"TierGrowth":         8,
+			"FloorSegmentSize":   changeBatchSize,
+			// Large segments are left alone, which bounds the time and memory of a merge.
+			"MaxSegmentSize": 120_000,
+		},
 	}
 }
 
@@ -58,18 +64,16 @@ func createStore(directory, mirrorID string) (*store, error) {
 }
 
 // openStore opens and verifies an existing index.
-func openStore(directory string) (opened *store, err error) {
-	defer func() {
-		// Bleve and bbolt panic on some malformed files.
-		if cause := recover(); cause != nil {
-			opened, err = nil, fmt.Errorf("open search index in %s: panic: %v", directory, cause)
-		}
-	}()
-	index, err := bleve.OpenUsing(directory, getScorchConfig())
+func openStore(directory string) (*store, error) {
+	var index bleve.Index
+	err := catchPanic(func() (err error) {
+		index, err = bleve.OpenUsing(directory, getScorchConfig())
+		return err
+	})
 	if err != nil {
 		return nil, fmt.Errorf("open search index in %s: %w", directory, err)
 	}
-	opened = &store{directory: directory, index: index}
+	opened := &store{directory: directory, index: index}
 	if err := errors.Join(opened.verifySegments(), opened.loadCheckpoint()); err != nil {
 		return nil, errors.Join(err, index.Close())
 	}

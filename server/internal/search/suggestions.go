@@ -43,18 +43,16 @@ func (s *Service) ListSuggestions(
 	if len(parsed.words) == 0 || utf8.RuneCountInString(parsed.text) < minSuggestionTextLength {
 		return nil, nil
 	}
-	view, err := s.index.acquireSnapshot()
-	if err != nil {
-		return nil, err
-	}
-	defer view.release()
-
 	var lists [][]domain.Suggestion
 	for _, source := range suggestionSources {
 		if !slices.Contains(fieldsBySearchType[searchType], source.field) {
 			continue
 		}
-		hits, err := view.findCompletionHits(parsed, source.field)
+		var hits []match
+		err := s.index.published.read(func(view *snapshot) (err error) {
+			hits, err = view.findCompletionHits(parsed, source.field)
+			return err
+		})
 		if err != nil {
 			return nil, err
 		}

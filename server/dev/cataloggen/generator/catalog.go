@@ -14,6 +14,7 @@ import (
 
 	"leselicht/server/internal/domain"
 	"leselicht/server/internal/marc"
+	"leselicht/server/internal/marc/marctest"
 )
 
 const lastYear = 2026
@@ -51,7 +52,7 @@ func WriteCatalog(path string, titleCount int, seed uint64) (err error) {
 	random := rand.New(rand.NewPCG(seed, 0))
 	source := recordSource{random: random, vocabulary: newVocabulary(random)}
 	for number := 1; number <= titleCount; number++ {
-		if _, err := output.Write(encodeISO2709(source.createRecord(number))); err != nil {
+		if _, err := output.Write(marctest.EncodeISO2709(source.createRecord(number))); err != nil {
 			return err
 		}
 	}

@@ -7,9 +7,22 @@ import (
 	"hash/crc32"
 	"io"
 	"os"
+	"runtime/debug"
 
 	segmentapi "github.com/blevesearch/scorch_segment_api/v2"
 )
+
+// catchPanic returns an error if read panics or touches a truncated mapped file, as Bleve and bbolt
+// do on corrupt files.
+func catchPanic(read func() error) (err error) {
+	defer debug.SetPanicOnFault(debug.SetPanicOnFault(true))
+	defer func() {
+		if cause := recover(); cause != nil {
+			err = fmt.Errorf("panic while reading the search index: %v", cause)
+		}
+	}()
+	return read()
+}
 
 // verifySegments checks every segment file in use, which Bleve does not do when it opens them.
 func (s *store) verifySegments() (err error) {
