@@ -1,10 +1,12 @@
 package fakekoha
 
 import (
+	"bufio"
 	"encoding/xml"
 	"errors"
 	"fmt"
 	"io"
+	"strings"
 	"time"
 )
 
@@ -25,8 +27,15 @@ type recordXML struct {
 	} `xml:"datafield"`
 }
 
-// importCardNumber belongs to the patron who has the imported loans.
-const importCardNumber = "IMPORT"
+const (
+	// importCardNumber belongs to the patron who has the imported loans.
+	importCardNumber = "IMPORT"
+
+	recordTerminator     = '\x1d'
+	fieldTerminator      = "\x1e"
+	leaderLength         = 24
+	directoryEntryLength = 12
+)
 
 // ImportMARCXML adds the records of a MARCXML collection. 999 $c becomes the
 // title's id, each 952 a copy, and 952 $q a loan with that due date.
@@ -46,8 +55,35 @@ func (k *Koha) ImportMARCXML(source io.Reader) error {
 			if err := decoder.DecodeElement(&record, &start); err != nil {
 				return fmt.Errorf("read MARCXML record at byte %d: %w", decoder.InputOffset(), err)
 			}
-			k.importRecord(record, borrower.ID)
+			k.importRecord(record.Leader, record.listFields(), borrower.ID)
 		}
+	}
+}
+
+// ImportISO2709 is ImportMARCXML for well-formed UTF-8 records in ISO 2709.
+func (k *Koha) ImportISO2709(source io.Reader) error {
+	borrower := k.AddMember(Member{CardNumber: importCardNumber})
+	reader := bufio.NewReader(source)
+	for recordNumber := 1; ; recordNumber++ {
+		record, err := reader.ReadString(recordTerminator)
+		if errors.Is(err, io.EOF) && strings.TrimSpace(record) == "" {
+			return nil
+		}
+		if err != nil {
+			return fmt.Errorf("read ISO 2709 record %d: %w", recordNumber, err)
+		}
+		// The leader and the directory precede the first terminator. Fields are stored in directory order.
+		parts := strings.Split(record, fieldTerminator)
+		header, values := parts[0], parts[1:max(len(parts)-1, 1)]
+		if len(header) != leaderLength+directoryEntryLength*len(values) {
+			return fmt.Errorf("ISO 2709 record %d: the directory does not describe its %d fields", recordNumber, len(values))
+		}
+		fields := make([]Field, len(values))
+		for index, value := range values {
+			tagOffset := leaderLength + directoryEntryLength*index
+			fields[index] = Field(header[tagOffset:tagOffset+3] + value)
+		}
+		k.importRecord(strings.Clone(header[:leaderLength]), fields, borrower.ID)
 	}
 }
 
@@ -67,10 +103,10 @@ func (record recordXML) listFields() []Field {
 	return fields
 }
 
-func (k *Koha) importRecord(record recordXML, borrowerID ID) {
-	title := Title{Leader: record.Leader}
+func (k *Koha) importRecord(leader string, fields []Field, borrowerID ID) {
+	title := Title{Leader: leader}
 	var itemFields []Field
-	for _, field := range record.listFields() {
+	for _, field := range fields {
 		switch field.getTag() {
 		case "942":
 			title.ItemType, title.Suppressed = field.getSubfield("c"), field.getSubfield("n") == "1"

@@ -181,6 +181,16 @@ func TestImportedRecordIsServedWithItsCopies(t *testing.T) {
 	assert.Equal(t, parseOAIReply(t, content).summarize(), actual.summarize())
 }
 
+func TestImportedISO2709RecordIsServedUnderItsID(t *testing.T) {
+	const record = "00066nam a2200049 c 4500245000700000999000900007\x1e10\x1faEs\x1e  \x1fc4711\x1e\x1d"
+	c := startClient(t, fakekoha.Options{})
+
+	require.NoError(t, c.ImportISO2709(strings.NewReader(record)))
+
+	actual := c.call("GET", "/cgi-bin/koha/oai.pl?verb=GetRecord&metadataPrefix=marcxml&identifier=bibliothek.example:4711", "")
+	assert.Contains(t, string(actual.body), "<subfield code='a'>Es</subfield>")
+}
+
 func TestTitleWithoutCoverGetsPlaceholderGIF(t *testing.T) {
 	c := startClient(t, fakekoha.Options{})
 

@@ -134,6 +134,9 @@ func (k *Koha) placeHold(request *request) reply {
 
 func (k *Koha) checkHold(hold *Hold) (reply, bool) {
 	const refusalPrefix = "Hold cannot be placed. Reason: "
+	if hold.TitleID == 0 && hold.CopyID == 0 {
+		return newErrorReply(http.StatusBadRequest, "At least one of biblio_id, item_id should be given", ""), false
+	}
 	title, exists := k.titles.find(hold.TitleID)
 	if !exists {
 		return newSchemaErrorReply(http.StatusInternalServerError, "Expected object - got string.", "/body"), false

@@ -15,6 +15,7 @@ type memberEntry struct {
 	Surname       string             `yaml:"surname"`
 	Description   string             `yaml:"description"`
 	Category      string             `yaml:"category"`
+	HomeBranch    string             `yaml:"homeBranch"`
 	ExpiresInDays int                `yaml:"expiresInDays"`
 	Blocked       bool               `yaml:"blocked"`
 	Privacy       fakekoha.Privacy   `yaml:"privacy"`
@@ -75,6 +76,7 @@ func (l loader) addMember(entry memberEntry) error {
 		FirstName:  entry.FirstName,
 		Surname:    entry.Surname,
 		Category:   entry.Category,
+		HomeBranch: entry.HomeBranch,
 		ExpiryDate: l.today.AddDays(entry.ExpiresInDays),
 		Restricted: entry.Blocked,
 		Privacy:    entry.Privacy,

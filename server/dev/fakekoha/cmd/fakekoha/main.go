@@ -9,6 +9,7 @@ import (
 	"net"
 	"net/http"
 	"os"
+	"path/filepath"
 	"time"
 
 	"leselicht/server/dev/fakekoha"
@@ -27,19 +28,19 @@ func run() error {
 	var options fakekoha.Options
 	address := flag.String("listen", "127.0.0.1:8081", "`address` to listen on")
 	libraryDirectory := flag.String("library", "", "`directory` of the demo library")
-	marcXMLPath := flag.String("marcxml", "", "MARCXML `file` to serve in place of the demo library")
+	catalogPath := flag.String("catalog", "", "MARC `file` (.xml, else ISO 2709) to serve in place of the demo library")
 	flag.StringVar(&options.ClientID, "client-id", fakekoha.ClientID, "OAuth2 client id")
 	flag.StringVar(&options.ClientSecret, "client-secret", fakekoha.ClientSecret, "OAuth2 client secret")
 	flag.BoolVar(&options.RecordedLatency, "latency", false, "delay replies by the latencies of a real Koha")
 	flag.IntVar(&options.WorkerCount, "workers", 0, "requests processed at once; 0 is unbounded")
 	flag.Parse()
-	if (*libraryDirectory == "") == (*marcXMLPath == "") {
-		return errors.New("pass either -library or -marcxml")
+	if (*libraryDirectory == "") == (*catalogPath == "") {
+		return errors.New("pass either -library or -catalog")
 	}
 
 	handler, err := control.NewServer(func() (*fakekoha.Koha, error) {
-		if *marcXMLPath != "" {
-			return loadMARCXML(*marcXMLPath, options)
+		if *catalogPath != "" {
+			return loadCatalog(*catalogPath, options)
 		}
 		return demolibrary.Load(os.DirFS(*libraryDirectory), options)
 	})
@@ -55,11 +56,15 @@ func run() error {
 	return server.Serve(listener)
 }
 
-func loadMARCXML(path string, options fakekoha.Options) (*fakekoha.Koha, error) {
+func loadCatalog(path string, options fakekoha.Options) (*fakekoha.Koha, error) {
 	file, err := os.Open(path)
 	if err != nil {
 		return nil, err
 	}
 	koha := fakekoha.New(options)
-	return koha, errors.Join(koha.ImportMARCXML(file), file.Close())
+	importRecords := koha.ImportISO2709
+	if filepath.Ext(path) == ".xml" {
+		importRecords = koha.ImportMARCXML
+	}
+	return koha, errors.Join(importRecords(file), file.Close())
 }
