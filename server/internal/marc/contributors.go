@@ -9,10 +9,11 @@ import (
 )
 
 const (
-	roleAuthor   = "Autor/in"
-	roleComposer = "Komposition"
-	roleDirector = "Regie"
-	roleEditor   = "Herausgabe"
+	roleAuthor     = "Autor/in"
+	roleComposer   = "Komposition"
+	roleDirector   = "Regie"
+	roleTranslator = "Übersetzung"
+	roleEditor     = "Herausgabe"
 )
 
 // rolesByCode maps MARC relator codes ($4) to German labels.
@@ -25,7 +26,7 @@ var rolesByCode = map[string]string{
 	"dgs": "Betreuung", "dsr": "Gestaltung", "hnr": "Widmung", "ill": "Illustration", "itr": "Musik",
 	"ive": "Interview", "ivr": "Interview", "lbt": "Libretto", "lyr": "Liedtext", "mus": "Musik",
 	"nrt": "Sprecher/in", "orm": "Veranstaltung", "pht": "Fotografie", "prf": "Aufführung", "pro": "Produktion",
-	"sng": "Gesang", "spk": "Sprecher/in", "trl": "Übersetzung", "wac": "Kommentar", "wat": "Begleittext",
+	"sng": "Gesang", "spk": "Sprecher/in", "trl": roleTranslator, "wac": "Kommentar", "wat": "Begleittext",
 	"waw": "Begleittext", "win": "Einleitung", "wpr": "Vorwort", "wst": "Begleittext",
 }
 
@@ -112,7 +113,9 @@ func selectAuthors(contributors []contributor) []string {
 			return names
 		}
 	}
-	personIndex := slices.IndexFunc(contributors, func(entry contributor) bool { return entry.isPerson })
+	personIndex := slices.IndexFunc(contributors, func(entry contributor) bool {
+		return entry.isPerson && !slices.Equal(entry.roles, []string{roleTranslator})
+	})
 	if personIndex < 0 {
 		return nil
 	}

@@ -34,6 +34,7 @@ func TestAuthorsAreTheMostProminentContributors(t *testing.T) {
 		"director before actor":    {[]string{"700 $aA$4act", "700 $aB$4drt"}, []string{"B"}},
 		"editors":                  {[]string{"700 $aA$4edt", "700 $aB$4edt", "700 $aC$4ill"}, []string{"A", "B"}},
 		"first without a role":     {[]string{"700 $aA", "700 $aB"}, []string{"A"}},
+		"translator":               {[]string{"700 $aA$4trl"}, nil},
 		"issuing body":             {[]string{"710 $aA$4isb"}, nil},
 		"author of a named work":   {[]string{"700 $aA$tEbbe"}, nil},
 	} {

@@ -94,8 +94,11 @@ func (m Mapper) selectFormat(record Record) (format domain.Format, isDigital boo
 
 // GetTitleID returns the ILS's id from 999 $c, else the control number from 001, else "".
 func (r Record) GetTitleID() (titleID string, linkedToILS bool) {
-	if ilsID := r.getValue("999", 'c'); ilsID != "" {
-		return ilsID, true
+	for field := range r.getFields("999") {
+		// Other systems describe a copy in 999, with its barcode in $i and its number, usually 1, in $c.
+		if ilsID := field.getValue('c'); ilsID != "" && field.getValue('i') == "" {
+			return ilsID, true
+		}
 	}
 	return strings.TrimSpace(r.getField("001").Value), false
 }

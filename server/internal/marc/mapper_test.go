@@ -25,6 +25,10 @@ func TestControlNumberIsAnUnlinkedTitleID(t *testing.T) {
 	assert.False(t, title.LinkedToILS)
 }
 
+func TestCopyNumberIn999IsNoTitleID(t *testing.T) {
+	assert.Equal(t, "u335", mapTitle(t, "001 u335", "999 $aP1 .T8$c1$i335-1001").ID)
+}
+
 func TestMapRecordRejectsUnusableRecords(t *testing.T) {
 	for expectedCause, lines := range map[string][]string{
 		"no id":             {"245 $aEbbe"},

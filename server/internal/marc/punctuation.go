@@ -15,9 +15,9 @@ const partSeparator = " – "
 const linkingCharacters = " :;=/,"
 
 // abbreviations keep their period at the end of a value.
-var abbreviations = strings.Fields(`abb akt aktual anst aufl ausg bd bde bearb beih beil bl ca chr co darst dr dt ed
+var abbreviations = strings.Fields(`abb akt aktual al anst aufl ausg bd bde bearb beih beil bl ca chr co darst dr dt ed
 	erg erw etc farb ff ges getr hrsg ill inc inst jg jh jr jun kt ltd min mr mrs nachdr nachf neuaufl neuausg nr pr prof
-	rev sek sen sp st std ungek univ usw veränd verb verl vol zähl überarb`)
+	rev sek sen sp st std tsd ungek univ usw veränd verb verl vol zähl éd überarb`)
 
 var (
 	abbreviatedCompoundPattern = regexp.MustCompile(`(?:str|verl|buchh|ausg|aufl|sinst|sges)$`)

@@ -9,7 +9,7 @@ var (
 	// hiddenVocabularies ($2) name carriers, are classification captions, or are not German.
 	hiddenVocabularies = []string{"gnd-carrier", "fast", "lcgft", "rero", "rerovoc", "chrero", "ram", "idref", "mesh", "ethudk"}
 	// genericFormTerms say nothing to a member who already sees the format.
-	genericFormTerms = []string{"Fiktionale Darstellung", "Belletristische Darstellung", "Online-Publikation"}
+	genericFormTerms = []string{"Fiktionale Darstellung", "Belletristische Darstellung", "Online-Publikation", "Online-Ressource"}
 	// keywordPrefixes mark the publishers' keywords (653) that are words. Other prefixes mark trade codes.
 	keywordPrefixes = []string{"thesoz", "stw", "Keywords", "VLB-FS"}
 )

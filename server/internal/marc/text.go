@@ -32,9 +32,10 @@ func cleanText(text string) string {
 	return norm.NFC.String(strings.Join(strings.Fields(strings.Map(dropInvisibleCharacter, text)), " "))
 }
 
+// dropInvisibleCharacter keeps the joiners, on which emoji and Persian spelling depend.
 func dropInvisibleCharacter(character rune) rune {
 	isInvisible := unicode.IsControl(character) && !unicode.IsSpace(character) ||
-		character >= utf8.RuneSelf && unicode.Is(unicode.Cf, character)
+		character >= utf8.RuneSelf && unicode.Is(unicode.Cf, character) && !unicode.Is(unicode.Join_Control, character)
 	if isInvisible {
 		return -1
 	}

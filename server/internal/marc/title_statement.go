@@ -12,6 +12,9 @@ const numberPlaceholder = "[...]"
 
 var (
 	markedArticlePattern = regexp.MustCompile(`^\s*(?:[\x{98}\x{88}][^\x{9c}\x{89}]*[\x{9c}\x{89}]|<<[^>]*>>|¬[^¬]*¬)`)
+	// nestedPartPattern matches the start of a lower level inside one $p, with the sorting mark
+	// that follows its article: "Die Jugend. - Das @Duell".
+	nestedPartPattern = regexp.MustCompile(`(\pL)\. - (?:(\pL+ )@)?`)
 	// trailingNumberPattern matches a numbering whose period is punctuation: "Bd. 3.", "Band C.", "II.".
 	trailingNumberPattern = regexp.MustCompile(`(?:\d|\b[A-Z]|\b[IVXL]+)\.$`)
 )
@@ -66,7 +69,7 @@ func cleanPartName(part string, code byte) string {
 	if code == 'n' && trailingNumberPattern.MatchString(part) {
 		part = strings.TrimSuffix(part, ".")
 	}
-	return cleanPhrase(part)
+	return cleanPhrase(nestedPartPattern.ReplaceAllString(part, "$1"+partSeparator+"$2"))
 }
 
 // appendTitlePart keeps two adjacent numbers apart: "Basics 10 – 10. Schuljahr".
