@@ -34,7 +34,7 @@ func (a *Application) buildCatalogSourceServices() {
 		a.registerSyncGauge(syncStore)
 	}
 	a.LiveCopies = catalog.NewLiveCopies(catalog.LiveCopiesDependencies{
-		ILS: source, SyncStatus: syncStore, Timeout: catalog.LiveCopiesTimeout, Logger: a.Logger, Now: a.Now,
+		ILS: source, SyncStatus: syncStore, Logger: a.Logger, Now: a.Now,
 	})
 	a.Covers = covers.NewService(covers.Dependencies{
 		Catalog: a.Mirror, ILS: source, Hosts: library.Covers.Hosts,

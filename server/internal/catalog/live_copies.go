@@ -21,8 +21,8 @@ const (
 	maxConcurrentLiveReads = 4
 	liveReadsPerSecond     = 5
 	liveReadBurst          = 20
-	// LiveCopiesTimeout is how long a visitor waits for the ILS before the mirror answers.
-	LiveCopiesTimeout = 2500 * time.Millisecond
+	// liveReadTimeout is how long a visitor waits for the ILS before the mirror answers.
+	liveReadTimeout = 2500 * time.Millisecond
 )
 
 var errLiveReadLimit = errors.New("limit on live reads is reached")
@@ -42,10 +42,8 @@ type LiveCopiesDependencies struct {
 	// ILS is nil if the server has none.
 	ILS        CopyLister
 	SyncStatus SyncStatusReader
-	// Timeout is normally LiveCopiesTimeout.
-	Timeout time.Duration
-	Logger  *slog.Logger
-	Now     func() time.Time
+	Logger     *slog.Logger
+	Now        func() time.Time
 }
 
 // LiveCopies is a CopySource that reads from the ILS within fixed bounds. It is safe for concurrent use.
@@ -97,7 +95,7 @@ func (l *LiveCopies) waitForReading(ctx context.Context, titleID string) liveRea
 	results := l.reads.DoChan(titleID, func() (any, error) {
 		return l.readCopies(context.WithoutCancel(ctx), titleID), nil
 	})
-	waitCtx, cancel := context.WithTimeout(ctx, l.Timeout)
+	waitCtx, cancel := context.WithTimeout(ctx, liveReadTimeout)
 	defer cancel()
 	select {
 	case result := <-results:

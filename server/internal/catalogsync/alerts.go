@@ -30,9 +30,6 @@ func (r *run) recordOutcome(ctx context.Context, runErr error) error {
 }
 
 func (r *run) recordSuccess(ctx context.Context) {
-	if r.state.FailingSince.IsZero() {
-		return
-	}
 	r.state.FailingSince = time.Time{}
 	r.Alerter.ResolveAlert(ctx, domain.Alert{
 		Key:     failureAlertKey,

@@ -80,7 +80,9 @@ func (r *run) harvestNextPage(ctx context.Context, lookups *transferLookups) (is
 	}
 	harvest.Cursor = page.NextCursor
 	// An earlier failure is over once the harvest advances, although this run may last for an hour.
-	r.recordSuccess(ctx)
+	if !r.state.FailingSince.IsZero() {
+		r.recordSuccess(ctx)
+	}
 	return false, nil
 }
 

@@ -5,7 +5,6 @@ import (
 	"errors"
 	"net/http"
 	"slices"
-	"time"
 
 	"leselicht/server/internal/domain"
 	"leselicht/server/internal/oaipmh"
@@ -64,17 +63,11 @@ func (s *CatalogSource) ListCopies(ctx context.Context, titleID string) ([]domai
 }
 
 func (s *CatalogSource) fetchRecord(ctx context.Context, titleID string) (domain.CatalogRecord, error) {
-	options := sendOptions{priority: priorityAnonymous}
-	if s.identifierPrefix.Load() == nil {
-		if _, err := s.callOAI(ctx, oaipmh.NewListQuery(oaiMetadataPrefix, time.Time{}), options); err != nil {
-			return domain.CatalogRecord{}, err
-		}
+	prefix, err := s.getIdentifierPrefix(ctx)
+	if err != nil {
+		return domain.CatalogRecord{}, err
 	}
-	prefix := s.identifierPrefix.Load()
-	if prefix == nil {
-		return domain.CatalogRecord{}, oaiCall.newOutage(errors.New("repository has no records"))
-	}
-	response, err := s.callOAI(ctx, oaipmh.NewRecordQuery(oaiMetadataPrefix, *prefix+titleID), options)
+	response, err := s.callOAI(ctx, oaipmh.NewRecordQuery(oaiMetadataPrefix, prefix+titleID), sendOptions{priority: priorityAnonymous})
 	if err != nil {
 		return domain.CatalogRecord{}, err
 	}

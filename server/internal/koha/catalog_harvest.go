@@ -22,6 +22,8 @@ const (
 	maxHarvestPageBytes = 64 << 20
 )
 
+var harvestOptions = sendOptions{priority: priorityBackground, timeout: harvestTimeout, maxReplyBytes: maxHarvestPageBytes}
+
 // oaiCall names the script in errors.
 var oaiCall = apiCall{path: oaiScript}
 
@@ -31,8 +33,7 @@ func (s *CatalogSource) HarvestPage(ctx context.Context, request domain.HarvestR
 	if request.Cursor != "" {
 		query = oaipmh.NewResumeQuery(request.Cursor)
 	}
-	response, err := s.callOAI(ctx, query,
-		sendOptions{priority: priorityBackground, timeout: harvestTimeout, maxReplyBytes: maxHarvestPageBytes})
+	response, err := s.callOAI(ctx, query, harvestOptions)
 	if protocolError, ok := errors.AsType[*oaipmh.Error](err); ok && protocolError.Code == oaipmh.CodeBadResumptionToken {
 		return domain.HarvestPage{}, domain.ErrCursorExpired
 	}
@@ -65,6 +66,23 @@ func (s *CatalogSource) callOAI(ctx context.Context, query url.Values, options s
 		s.identifierPrefix.Store(&prefix)
 	}
 	return response, nil
+}
+
+// getIdentifierPrefix reads the first page of the catalog if this process has not yet seen a record.
+func (s *CatalogSource) getIdentifierPrefix(ctx context.Context) (string, error) {
+	if s.identifierPrefix.Load() == nil {
+		_, err, _ := s.prefixLookups.Do("", func() (any, error) {
+			return s.callOAI(ctx, oaipmh.NewListQuery(oaiMetadataPrefix, time.Time{}), harvestOptions)
+		})
+		if err != nil {
+			return "", err
+		}
+	}
+	prefix := s.identifierPrefix.Load()
+	if prefix == nil {
+		return "", oaiCall.newOutage(errors.New("repository has no records"))
+	}
+	return *prefix, nil
 }
 
 // splitIdentifier splits "<archive id>:<biblio id>" after the last colon.

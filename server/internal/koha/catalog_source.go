@@ -8,6 +8,7 @@ import (
 	"sync/atomic"
 
 	lru "github.com/hashicorp/golang-lru/v2"
+	"golang.org/x/sync/singleflight"
 
 	"leselicht/server/internal/marc"
 )
@@ -22,6 +23,7 @@ type CatalogSource struct {
 	mapper marc.Mapper
 	// identifierPrefix precedes the biblio id in an OAI-PMH identifier. Only a record reveals it.
 	identifierPrefix atomic.Pointer[string]
+	prefixLookups    singleflight.Group
 	// barcodesByHold spares each poll the lookup of the items that the previous one knew.
 	barcodesByHold *lru.Cache[foundHold, string]
 }
