@@ -1,6 +1,5 @@
-import { chromium } from 'playwright-core';
-
 import branding from '../branding.json';
+import { launchBrowser } from '../e2e/harness/browser';
 
 const { accent, gradientStart, gradientEnd } = branding.colors;
 
@@ -57,15 +56,13 @@ const ICONS = [
     shape: scaleShape(LIGHT + SYMBOL, ADAPTIVE_SCALE),
   },
   { name: 'adaptive-icon-monochrome', size: 432, shape: scaleShape(SYMBOL, ADAPTIVE_SCALE) },
+  { name: 'logo', size: 256, shape: BACKGROUND + LIGHT + SYMBOL },
   { name: 'notification-icon', size: 96, shape: scaleShape(SYMBOL, 1.36) },
   { name: 'splash-icon', size: 640, shape: ROUND_BACKGROUND + scaleShape(LIGHT + SYMBOL, 0.9) },
 ];
 
 async function drawIcons(): Promise<void> {
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
-    args: ['--disable-background-networking'],
-  });
+  const browser = await launchBrowser();
   const page = await browser.newPage();
   for (const { name, size, shape } of ICONS) {
     await page.setViewportSize({ width: size, height: size });

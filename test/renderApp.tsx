@@ -1,17 +1,19 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '../App';
-import { createServices } from '../src/composition/createServices';
+import { createServices, type Services } from '../src/composition/createServices';
 import type { TestEnvironment } from './testEnvironment';
 
 type Name = string | RegExp;
 
 /** Launches the app and resolves once it has hidden the splash screen. */
-export async function renderApp(environment: TestEnvironment): Promise<void> {
+export async function renderApp(environment: TestEnvironment): Promise<Services> {
+  const services = createServices(environment);
   const hideSplashScreen = jest.fn();
   environment.device.systemUi.hideSplashScreen = hideSplashScreen;
-  render(<App services={createServices(environment)} />);
+  render(<App services={services} />);
   await waitFor(() => expect(hideSplashScreen).toHaveBeenCalled());
+  return services;
 }
 
 export async function restartApp(environment: TestEnvironment): Promise<void> {

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { dependencies } from '../../package.json';
 
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
-const LICENSE_FILE_PATTERN = /^(licen[cs]e|notice)/i;
+const LICENSE_FILE_PATTERN = /^((mit-)?licen[cs]e|notice)/i;
 
 const manifestSchema = z.object({ name: z.string(), version: z.string(), license: z.string() });
 

@@ -1,16 +1,18 @@
 import { DarkTheme, DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme as PaperDefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { type Colors, darkColors, lightColors } from './colors';
 
 export type PaperTheme = MD3Theme & { colors: Colors };
 
 /** Overrides every tinted Material color role, so that none of Paper's default purple remains. */
-function createPaperTheme(base: MD3Theme, colors: Colors, inverse: Colors): PaperTheme {
+function createPaperTheme(isDark: boolean, colors: Colors, inverse: Colors): PaperTheme {
   return {
-    ...base,
+    // Paper's Babel plugin cannot resolve `MD3DarkTheme`, so importing it bundles every component.
+    ...PaperDefaultTheme,
+    dark: isDark,
     colors: {
-      ...base.colors,
+      ...PaperDefaultTheme.colors,
       ...colors,
       onPrimaryContainer: colors.primary,
       secondary: colors.primary,
@@ -55,8 +57,8 @@ function createNavigationTheme(base: NavigationTheme, colors: Colors): Navigatio
 }
 
 export const paperThemes = {
-  light: createPaperTheme(MD3LightTheme, lightColors, darkColors),
-  dark: createPaperTheme(MD3DarkTheme, darkColors, lightColors),
+  light: createPaperTheme(false, lightColors, darkColors),
+  dark: createPaperTheme(true, darkColors, lightColors),
 };
 
 export const navigationThemes = {
