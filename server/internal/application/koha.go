@@ -2,6 +2,7 @@ package application
 
 import (
 	"net/http"
+	"strings"
 	"time"
 
 	"leselicht/server/internal/koha"
@@ -16,6 +17,9 @@ func (a *Application) newKohaClient() *koha.Client {
 	transport := http.DefaultTransport.(*http.Transport).Clone()
 	transport.MaxIdleConnsPerHost = settings.MaxConcurrentCalls
 	transport.IdleConnTimeout = kohaIdleTimeout
+	// Koha's application server ties up a worker for each idle connection. Only a TLS handshake is worth
+	// saving, and with TLS a web server stands in front of it.
+	transport.DisableKeepAlives = strings.HasPrefix(settings.URL, "http://")
 	return koha.NewClient(koha.Config{
 		BaseURL:            settings.URL,
 		OPACURL:            settings.OPACURL,

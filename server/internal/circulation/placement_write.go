@@ -33,7 +33,8 @@ func (s *Service) sendPlacement(ctx context.Context, plan placement, quote Reser
 	reservation, err := s.confirmPlacement(ctx, plan, writeErr)
 	switch {
 	case err == nil:
-		s.recordChargedFee(ctx, plan, stored, reservation.ID)
+		fee := s.getChargedFee(ctx, plan.standing, quote, writeErr == nil)
+		s.logFailure(ctx, "save charged fee", s.replaceOrderFee(ctx, order.MemberID, stored, reservation.ID, fee))
 	case !errors.Is(err, errOutcomeUnknown):
 		s.logFailure(ctx, "delete order fee", s.ReservationFees.DeleteFee(ctx, order.MemberID, stored))
 	}
@@ -69,17 +70,10 @@ func (s *Service) rereadReservations(ctx context.Context, memberID string, write
 	return reservations, nil
 }
 
-func (s *Service) recordChargedFee(ctx context.Context, plan placement, ordered StoredFee, reservationID string) {
-	readCtx, cancel := withMargin(ctx, rereadMargin)
-	defer cancel()
-	charged := StoredFee{
-		ReservationID: reservationID,
-		Fee:           s.getChargedFee(readCtx, plan.standing, ordered.Fee),
-		CreatedAt:     ordered.CreatedAt,
+func (s *Service) replaceOrderFee(ctx context.Context, memberID string, ordered StoredFee, reservationID string, fee ReservationFee) error {
+	charged := StoredFee{ReservationID: reservationID, Fee: fee, CreatedAt: ordered.CreatedAt}
+	if err := s.ReservationFees.SaveFee(ctx, memberID, charged); err != nil {
+		return err
 	}
-	err := s.ReservationFees.SaveFee(ctx, plan.standing.member.ID, charged)
-	if err == nil {
-		err = s.ReservationFees.DeleteFee(ctx, plan.standing.member.ID, ordered)
-	}
-	s.logFailure(ctx, "save charged fee", err)
+	return s.ReservationFees.DeleteFee(ctx, memberID, ordered)
 }

@@ -59,15 +59,17 @@ func (s *Service) calculateFee(categoryID string, holdings domain.Holdings) (Res
 }
 
 // getChargedFee compares the member's fees after a placement with those before it.
-// If they cannot be read, the quote stands.
-func (s *Service) getChargedFee(ctx context.Context, before standing, quote ReservationFee) ReservationFee {
-	feesAfter, err := s.ILS.ListFees(ctx, before.member.ID)
+// The quote stands if they cannot be read, or if the ILS gave no reply and may not have booked the fee yet.
+func (s *Service) getChargedFee(ctx context.Context, before standing, quote ReservationFee, hasReply bool) ReservationFee {
+	readCtx, cancel := withMargin(ctx, rereadMargin)
+	defer cancel()
+	feesAfter, err := s.ILS.ListFees(readCtx, before.member.ID)
 	if err != nil {
 		s.logFailure(ctx, "read fees after a reservation", err)
 		return quote
 	}
 	charged := sumNewReservationFees(before.fees, feesAfter)
-	if charged == quote.getAmountOnPlacement() {
+	if charged == quote.getAmountOnPlacement() || charged == 0 && !hasReply {
 		return quote
 	}
 	s.reportFeeMismatch(ctx, quote.getAmountOnPlacement(), charged)

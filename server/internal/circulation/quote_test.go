@@ -116,3 +116,14 @@ func TestMemberSeesChargedAmountAndMismatchIsLogged(t *testing.T) {
 	assert.Equal(t, new("1.50"), f.listReservations()[0].Fee)
 	assert.Contains(t, f.server.Log.String(), `"quoted":"1.00","charged":"1.50"`)
 }
+
+func TestMissingChargeCountsOnlyIfKohaHasReplied(t *testing.T) {
+	for kind, expectedFee := range map[fakekoha.FaultKind]string{"": "0.00", fakekoha.FaultLostReply: "1.00"} {
+		t.Run(expectedFee, func(t *testing.T) {
+			f := startCustomFixture(t, fixtureOptions{libraryYAML: standardFees, holdFeeMode: fakekoha.HoldFeeNotAlways})
+			f.koha.AddFault(fakekoha.Fault{Kind: kind, Route: fakekoha.RoutePlaceHold})
+
+			assert.Equal(t, &expectedFee, f.placeReservation(newReservationRequest(f.addReservableTitle())).Fee)
+		})
+	}
+}

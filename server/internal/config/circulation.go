@@ -83,7 +83,7 @@ type Fees struct {
 type ReservationFees struct {
 	Mode                   domain.ReservationFeeMode `yaml:"mode"`
 	StandardAmount         *domain.Cents             `yaml:"standardAmount"`
-	AmountByCategory       map[string]domain.Cents   `yaml:"amountByCategory"`
+	AmountByCategory       map[string]*domain.Cents  `yaml:"amountByCategory"`
 	IgnoreUnlendableCopies *bool                     `yaml:"ignoreUnlendableCopies"`
 }
 
@@ -121,17 +121,26 @@ func (f ReservationFees) validate() error {
 			fmt.Errorf("fees.reservation.amountByCategory is required; the key %q covers all categories", domain.AnyCategory))
 	}
 	for category, amount := range f.AmountByCategory {
-		problems = append(problems, validateAmount("fees.reservation.amountByCategory."+category, amount))
+		key := "fees.reservation.amountByCategory." + category
+		if amount == nil {
+			problems = append(problems, fmt.Errorf("%s has no amount; write 0 if it is free", key))
+		} else {
+			problems = append(problems, validateAmount(key, *amount))
+		}
 	}
 	return errors.Join(problems...)
 }
 
-// GetSchedule returns the section in the form that the services use.
+// GetSchedule returns the validated section in the form that the services use.
 func (f Fees) GetSchedule() domain.FeeSchedule {
+	amounts := map[string]domain.Cents{}
+	for category, amount := range f.Reservation.AmountByCategory {
+		amounts[category] = *amount
+	}
 	return domain.FeeSchedule{
 		ReservationMode:           f.Reservation.Mode,
 		StandardReservationAmount: f.Reservation.StandardAmount,
-		ReservationAmounts:        f.Reservation.AmountByCategory,
+		ReservationAmounts:        amounts,
 		IgnoreUnlendableCopies:    f.Reservation.IgnoreUnlendableCopies != nil && *f.Reservation.IgnoreUnlendableCopies,
 		RenewalDiscountPercents:   f.Renewal.DiscountPercentByCategory,
 	}

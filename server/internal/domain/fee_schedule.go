@@ -60,5 +60,5 @@ func (s FeeSchedule) ChargesReservation(holdings Holdings) bool {
 // GetRenewalFee applies the category's discount to the loan's fee, rounding half a cent up.
 func (s FeeSchedule) GetRenewalFee(loan Loan, categoryID string) (fee Cents, known bool) {
 	chargedPercent := Cents(100 - s.RenewalDiscountPercents[categoryID])
-	return (loan.RenewalFee*chargedPercent + 50) / 100, !loan.RenewalFeeUnknown || chargedPercent == 0
+	return (loan.RenewalFee*chargedPercent + 50) / 100, !loan.RenewalFeeUnknown
 }
