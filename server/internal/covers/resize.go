@@ -4,12 +4,12 @@ import (
 	"bytes"
 	"errors"
 	"image"
-	_ "image/gif" // Each decoder registers itself with package image.
+	_ "image/gif" // Registers the GIF decoder.
 	"image/jpeg"
-	_ "image/png"
+	_ "image/png" // Registers the PNG decoder.
 
 	"golang.org/x/image/draw"
-	_ "golang.org/x/image/webp"
+	_ "golang.org/x/image/webp" // Registers the WebP decoder.
 )
 
 const (
