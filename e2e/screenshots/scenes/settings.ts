@@ -10,16 +10,14 @@ import {
 } from '../../harness/actions';
 import type { Scene } from '../scene';
 
-/** Returns the steps that open the settings and then press each of `names`. */
-function navigate(...names: (string | RegExp)[]) {
-  return async (page: Page) => {
-    for (const name of ['Einstellungen', ...names]) {
-      await press(page, name);
-    }
-  };
+/** Opens the settings and then presses each of `buttonNames`. */
+async function openSettings(page: Page, ...buttonNames: RegExp[]) {
+  for (const name of ['Einstellungen', ...buttonNames]) {
+    await press(page, name);
+  }
 }
 
-const openBranches = navigate(/^Standorte/);
+const openBranches = (page: Page) => openSettings(page, /^Standorte/);
 
 export const settingsScenes: Scene[] = [
   { name: 'emedia', narrow: true, act: (page) => openTab(page, 'E-Medien') },
@@ -27,18 +25,21 @@ export const settingsScenes: Scene[] = [
     name: 'emedia-offline',
     act: (page) => openTab(page, 'E-Medien').then(() => setOnline(page, false)),
   },
-  { name: 'settings', narrow: true, act: navigate() },
-  { name: 'settings-end', act: (page) => navigate()(page).then(() => scrollToEnd(page, /^Über/)) },
+  { name: 'settings', narrow: true, act: (page) => openSettings(page) },
+  {
+    name: 'settings-end',
+    act: (page) => openSettings(page).then(() => scrollToEnd(page, /^Über/)),
+  },
   {
     name: 'settings-permission-denied',
     configureDevice: ({ notifications }) => {
       notifications.permission = 'denied';
     },
-    act: navigate(),
+    act: (page) => openSettings(page),
   },
-  { name: 'about', narrow: true, act: navigate(/^Über/) },
-  { name: 'about-licenses', act: navigate(/^Über/, /Lizenzen/) },
-  { name: 'about-license', act: navigate(/^Über/, /Lizenzen/, /MIT$/) },
+  { name: 'about', narrow: true, act: (page) => openSettings(page, /^Über/) },
+  { name: 'about-licenses', act: (page) => openSettings(page, /^Über/, /Lizenzen/) },
+  { name: 'about-license', act: (page) => openSettings(page, /^Über/, /Lizenzen/, /MIT$/) },
   {
     name: 'branches',
     narrow: true,

@@ -15,31 +15,31 @@ import { addLongTitles, LONG_TITLE } from './catalogData';
 
 const TITLE = 'Tod im Weinberg';
 
-function openTitleUntil(title: string, text: string | RegExp) {
-  return async (page: Page) => {
-    await openTitle(page, title);
-    await waitForText(page, text);
-  };
+async function showTitle(page: Page, title: string, expectedText: string | RegExp) {
+  await openTitle(page, title);
+  await waitForText(page, expectedText);
 }
 
 export const titleScenes: Scene[] = [
   {
     name: 'title-reservable',
     narrow: true,
-    act: (page) =>
-      openTitleUntil(TITLE, 'Exemplare')(page).then(() => press(page, `${TITLE} merken`)),
+    act: (page) => showTitle(page, TITLE, 'Exemplare').then(() => press(page, `${TITLE} merken`)),
   },
   {
     name: 'title-facts',
     narrow: true,
     act: (page) => openTitle(page, TITLE).then(() => scrollToEnd(page, 'Mehr zum Thema Krimi')),
   },
-  { name: 'title-digital', act: openTitleUntil('Die letzte Fähre', 'In E-Medien öffnen') },
+  {
+    name: 'title-digital',
+    act: (page) => showTitle(page, 'Die letzte Fähre', 'In E-Medien öffnen'),
+  },
   {
     name: 'title-long',
     narrow: true,
     arrange: addLongTitles,
-    act: openTitleUntil(LONG_TITLE, 'Exemplare'),
+    act: (page) => showTitle(page, LONG_TITLE, 'Exemplare'),
   },
   {
     name: 'title-long-copies',
@@ -69,7 +69,7 @@ export const titleScenes: Scene[] = [
   {
     name: 'title-mirrored-copies',
     arrange: (api) => api.state.titles.forEach((record) => (record.copiesLive = false)),
-    act: openTitleUntil('Der Garten der Stille', /^Stand:/),
+    act: (page) => showTitle(page, 'Der Garten der Stille', /^Stand:/),
   },
   {
     name: 'title-loading',
@@ -80,17 +80,17 @@ export const titleScenes: Scene[] = [
     name: 'title-error',
     narrow: true,
     arrange: (api) => api.fail('getTitle'),
-    act: openTitleUntil(TITLE, 'Erneut versuchen'),
+    act: (page) => showTitle(page, TITLE, 'Erneut versuchen'),
   },
   {
     name: 'title-missing',
     arrange: (api) =>
       api.fail('getTitle', createErrorReply(404, 'not_found', 'Diesen Titel gibt es nicht.')),
-    act: openTitleUntil(TITLE, 'Nicht mehr im Katalog'),
+    act: (page) => showTitle(page, TITLE, 'Nicht mehr im Katalog'),
   },
   {
     name: 'title-offline',
-    act: (page) => openTitleUntil(TITLE, 'Exemplare')(page).then(() => setOnline(page, false)),
+    act: (page) => showTitle(page, TITLE, 'Exemplare').then(() => setOnline(page, false)),
   },
   {
     name: 'title-author-search',

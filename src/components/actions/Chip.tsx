@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
 import { useDevice } from '../../core/device/DeviceContext';
@@ -8,6 +8,9 @@ import { typography } from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
 import { AppText } from '../text/AppText';
 import { Icon, type IconName } from '../text/Icon';
+
+/** At font scale 1. A longer label is truncated, so that the next chip remains in view. */
+const MAX_CHIP_WIDTH = 260;
 
 interface ChipProps {
   label: string;
@@ -33,10 +36,12 @@ export function Chip({
 }: ChipProps) {
   const colors = useColors();
   const { haptics } = useDevice();
+  const { width, fontScale } = useWindowDimensions();
+  const maxWidth = Math.min(MAX_CHIP_WIDTH * fontScale, width - 2 * spacing.gutter);
   const foreground = selected ? 'onPrimary' : 'onSurface';
 
   return (
-    <View style={[styles.container, disabled && styles.disabled]}>
+    <View style={[{ maxWidth }, disabled && styles.disabled]}>
       <PaperChip
         mode="outlined"
         selected={selected}
@@ -102,7 +107,6 @@ export function ChipRow({ children }: { children: ReactNode }) {
 const COUNT_OVERLAP = 6;
 
 const styles = StyleSheet.create({
-  container: { maxWidth: 260 },
   disabled: { opacity: 0.5 },
   chip: { borderRadius: radii.chip + 2 },
   label: {

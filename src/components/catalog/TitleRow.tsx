@@ -64,23 +64,11 @@ export const TitleRow = memo(function TitleRow({
               {title.subtitle}
             </AppText>
           ) : null}
-          <View style={styles.byline}>
-            {authors ? (
-              <AppText
-                variant="secondary"
-                color="onSurfaceVariant"
-                numberOfLines={1}
-                style={styles.authors}
-              >
-                {authors}
-              </AppText>
-            ) : null}
-            {title.year ? (
-              <AppText variant="secondary" color="onSurfaceVariant">
-                {authors ? `· ${title.year}` : title.year}
-              </AppText>
-            ) : null}
-          </View>
+          {authors || title.year ? (
+            <AppText variant="secondary" color="onSurfaceVariant">
+              {joinParts([authors, title.year])}
+            </AppText>
+          ) : null}
         </View>
         <BadgeRow>
           <FormatBadge format={title.format} />
@@ -95,7 +83,5 @@ export const TitleRow = memo(function TitleRow({
 });
 
 const styles = StyleSheet.create({
-  byline: { flexDirection: 'row', gap: spacing.xs },
-  authors: { flexShrink: 1 },
   content: { flex: 1, gap: spacing.xs + 2 },
 });

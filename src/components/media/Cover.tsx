@@ -2,11 +2,11 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import type { MediaFormat } from '../../core/api/generated/types.gen';
-import { useConfig } from '../../core/config/ConfigContext';
 import { shadows } from '../../theme/metrics';
 import { coverDimensions, type CoverSize } from './coverDimensions';
 import { formatIcons } from './FormatBadge';
 import { GeneratedCover } from './GeneratedCover';
+import { useCoverSource } from './useCoverSource';
 
 interface CoverProps {
   titleId: string;
@@ -20,7 +20,7 @@ interface CoverProps {
 
 /** A decorative cover. The generated one shows while the image loads, and if there is none. */
 export function Cover({ titleId, title, authors, format, coverUrl, size = 'row' }: CoverProps) {
-  const { apiUrl } = useConfig();
+  const source = useCoverSource(coverUrl);
   const { width, height, radius } = coverDimensions[size];
 
   return (
@@ -32,9 +32,9 @@ export function Cover({ titleId, title, authors, format, coverUrl, size = 'row' 
         icon={formatIcons[format]}
         size={size}
       />
-      {coverUrl?.startsWith('/') && (
+      {source && (
         <Image
-          source={{ uri: apiUrl + coverUrl }}
+          source={source}
           recyclingKey={titleId}
           transition={150}
           alt=""

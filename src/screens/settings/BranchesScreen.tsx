@@ -9,6 +9,7 @@ import type { Library } from '../../core/api/generated/types.gen';
 import { useIsOnline } from '../../core/device/DeviceContext';
 import { useLibrary, useLibraryQuery } from '../../features/library/application/LibraryContext';
 import { useLibraryTime } from '../../features/library/application/useLibraryTime';
+import { sortBranches } from '../../features/library/domain/branches';
 import { radii, spacing } from '../../theme/metrics';
 import { BranchCard } from './BranchCard';
 
@@ -50,7 +51,7 @@ function BranchList({ library }: { library: Library }) {
   const now = useLibraryTime(library.timeZone);
   return (
     <FlatList
-      data={library.branches}
+      data={sortBranches(library.branches)}
       keyExtractor={(branch) => branch.id}
       renderItem={({ item, index }) => (
         <BranchCard

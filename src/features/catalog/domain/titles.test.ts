@@ -3,8 +3,14 @@ import { flattenPages, formatAuthors, formatCitation, listFacts, sortCopies } fr
 
 const { title } = buildTitle({ id: '1', title: 'Es', authors: [], year: null });
 
-it('abbreviates more than two authors', () => {
-  expect(formatAuthors(['Li Na', 'Eva Marx', 'Kai Roth'])).toBe('Li Na, Eva Marx u. a.');
+it('names every author of a short list', () => {
+  expect(formatAuthors(['Li Na', 'Eva Marx', 'Kai Roth'])).toBe('Li Na, Eva Marx, Kai Roth');
+});
+
+it('abbreviates a long list of authors', () => {
+  expect(formatAuthors(['Konstantinos Papadimitriou', 'Hanna Brodersen'])).toBe(
+    'Konstantinos Papadimitriou u. a.',
+  );
 });
 
 it('cites a title that has neither author nor year', () => {

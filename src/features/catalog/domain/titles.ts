@@ -14,11 +14,14 @@ export type TitleSummary = Pick<
 > &
   Partial<Pick<CatalogTitle, 'subtitle' | 'availability'>>;
 
-const MAX_NAMED_AUTHOR_COUNT = 2;
+const MAX_AUTHOR_LIST_LENGTH = 36;
 
+/** Names all authors if the list is short, else only the first. */
 export function formatAuthors(authors: readonly string[]): string {
-  const names = authors.slice(0, MAX_NAMED_AUTHOR_COUNT).join(', ');
-  return authors.length > MAX_NAMED_AUTHOR_COUNT ? `${names} u. a.` : names;
+  const names = authors.join(', ');
+  return authors.length > 1 && names.length > MAX_AUTHOR_LIST_LENGTH
+    ? `${authors[0]} u. a.`
+    : names;
 }
 
 /** Concatenates pages. A title that a catalog update moved onto a later page is listed once. */

@@ -1,4 +1,11 @@
-import { createMailUrl, createPhoneUrl } from './branches';
+import { createLibrary } from '../../../../dev/fake-api/catalogData';
+import { createMailUrl, createPhoneUrl, sortBranches } from './branches';
+
+it('lists the branch with the most open days first', () => {
+  const branches = createLibrary().branches.reverse();
+
+  expect(sortBranches(branches).map(({ id }) => id)).toEqual(['ZB', 'NORD']);
+});
 
 it.each([
   ['030 23125-100', 'tel:03023125100'],

@@ -11,6 +11,7 @@ import { useTitleQuery } from '../../../features/catalog/application/catalogQuer
 import type { StackScreenProps } from '../../../navigation/routes';
 import { radii, spacing } from '../../../theme/metrics';
 import { TitleActionBar } from './TitleActionBar';
+import { TitleBackdrop } from './TitleBackdrop';
 import { TitleContent } from './TitleContent';
 import { TitleHeader, useHeaderHeight } from './TitleHeader';
 import { TitleHero, TitleHeroSkeleton } from './TitleHero';
@@ -26,6 +27,7 @@ export function TitleDetailScreen({ route }: StackScreenProps<'TitleDetail'>) {
 
   const isMissing = getServerProblem(query.error)?.code === 'not_found';
   const detail = isMissing ? undefined : query.data;
+  const title = detail?.title ?? preview;
   const refetch = () => void query.refetch();
 
   function renderUnloadedState() {
@@ -57,7 +59,8 @@ export function TitleDetailScreen({ route }: StackScreenProps<'TitleDetail'>) {
 
   return (
     <View style={styles.screen}>
-      <TitleHeader title={detail?.title ?? preview} scrollOffset={scrollOffset} />
+      {title && <TitleBackdrop title={title} scrollOffset={scrollOffset} />}
+      <TitleHeader title={title} scrollOffset={scrollOffset} />
       {detail ? (
         <>
           <TitleContent
@@ -73,7 +76,10 @@ export function TitleDetailScreen({ route }: StackScreenProps<'TitleDetail'>) {
           onScroll={trackScroll}
           contentContainerStyle={[contentStyle, { paddingTop }]}
         >
-          {preview && <TitleHero title={preview} />}
+          {/* A title that left the catalog has no availability any more. */}
+          {preview && (
+            <TitleHero title={isMissing ? { ...preview, availability: undefined } : preview} />
+          )}
           {renderUnloadedState()}
         </Animated.ScrollView>
       )}

@@ -1,11 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
 import { TextLink } from '../../../components/actions/TextLink';
 import { AvailabilityBadge } from '../../../components/catalog/AvailabilityBadge';
 import { Skeleton, SkeletonBlock } from '../../../components/feedback/Skeleton';
 import { Cover } from '../../../components/media/Cover';
-import { getCoverGradient } from '../../../components/media/coverDesign';
 import { coverDimensions } from '../../../components/media/coverDimensions';
 import { FormatBadge } from '../../../components/media/FormatBadge';
 import { AppText } from '../../../components/text/AppText';
@@ -13,8 +11,6 @@ import { Badge, BadgeRow } from '../../../components/text/Badge';
 import type { TitleSummary } from '../../../features/catalog/domain/titles';
 import { spacing } from '../../../theme/metrics';
 import type { TextVariant } from '../../../theme/typography';
-import { useColors } from '../../../theme/useColors';
-import { useHeaderHeight } from './TitleHeader';
 import { useLinkedSearch } from './useLinkedSearch';
 
 const MAX_LINKED_AUTHOR_COUNT = 3;
@@ -27,21 +23,11 @@ function getTitleVariant({ length }: string): TextVariant {
 }
 
 export function TitleHero({ title }: { title: TitleSummary }) {
-  const colors = useColors();
-  const headerHeight = useHeaderHeight();
   const searchFor = useLinkedSearch();
-  const [tint] = getCoverGradient(title.id);
   const { availability } = title;
 
   return (
     <View style={styles.hero}>
-      <LinearGradient
-        colors={[tint, colors.background]}
-        style={[
-          styles.backdrop,
-          { top: -headerHeight, height: headerHeight + coverDimensions.hero.height + spacing.xl },
-        ]}
-      />
       <Cover {...title} titleId={title.id} size="hero" />
       <AppText variant={getTitleVariant(title.title)} role="heading" centered style={styles.title}>
         {title.title}
@@ -85,7 +71,6 @@ export function TitleHeroSkeleton() {
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', paddingBottom: spacing.lg },
-  backdrop: { position: 'absolute', left: -spacing.gutter, right: -spacing.gutter, opacity: 0.38 },
   title: { alignSelf: 'stretch', marginTop: spacing.lg },
   subtitle: { alignSelf: 'stretch', marginTop: 2 },
   authors: {
