@@ -95,3 +95,16 @@ func TestIndexDeletedWhileServingFollowsLaterChanges(t *testing.T) {
 
 	s.waitForTitleCount(catalogQuery, titleCount+1)
 }
+
+func TestIndexTruncatedWhileServingIsRebuilt(t *testing.T) {
+	t.Parallel()
+	d := newDeployment(t)
+	// After the sync the index has one segment, so no merge reads it in the background.
+	d.runCommand("sync")
+	d.startServer().stop()
+	s := d.startServer()
+
+	d.corruptFiles(".zap", func([]byte) []byte { return nil })
+
+	s.waitForTitleCount(catalogQuery, titleCount)
+}
