@@ -42,7 +42,7 @@ func TestGetTitleReturnsBibliographicData(t *testing.T) {
 		ID: "0815X", Title: "Ebbe", Authors: []string{"Hanna Brodersen"}, Format: "book", Year: new(2024),
 		ISBN: new("9783161484100"), Availability: api.Availability{Status: "no_copies"},
 		Details: &api.TitleDetails{
-			People:    []api.Person{{Name: "Hanna Brodersen", Role: new("Autor/in")}},
+			People:    []api.Person{{Name: "Hanna Brodersen", Role: new("Autor:in")}},
 			Isbns:     []string{"9783161484100"},
 			Publisher: new("Deichverlag"),
 			Series:    []api.Series{{Name: "Küstenkrimi", Volume: new("3")}},

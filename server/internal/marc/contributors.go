@@ -9,7 +9,7 @@ import (
 )
 
 const (
-	roleAuthor     = "Autor/in"
+	roleAuthor     = "Autor:in"
 	roleComposer   = "Komposition"
 	roleDirector   = "Regie"
 	roleTranslator = "Übersetzung"
@@ -25,8 +25,8 @@ var rolesByCode = map[string]string{
 	"cng": "Kamera", "com": "Zusammenstellung", "ctb": "Mitwirkung", "ctg": "Kartografie", "dgg": "Hochschule",
 	"dgs": "Betreuung", "dsr": "Gestaltung", "hnr": "Widmung", "ill": "Illustration", "itr": "Musik",
 	"ive": "Interview", "ivr": "Interview", "lbt": "Libretto", "lyr": "Liedtext", "mus": "Musik",
-	"nrt": "Sprecher/in", "orm": "Veranstaltung", "pht": "Fotografie", "prf": "Aufführung", "pro": "Produktion",
-	"sng": "Gesang", "spk": "Sprecher/in", "trl": roleTranslator, "wac": "Kommentar", "wat": "Begleittext",
+	"nrt": "Sprecher:in", "orm": "Veranstaltung", "pht": "Fotografie", "prf": "Aufführung", "pro": "Produktion",
+	"sng": "Gesang", "spk": "Sprecher:in", "trl": roleTranslator, "wac": "Kommentar", "wat": "Begleittext",
 	"waw": "Begleittext", "win": "Einleitung", "wpr": "Vorwort", "wst": "Begleittext",
 }
 

@@ -48,7 +48,7 @@ func TestPeopleHaveGermanRoles(t *testing.T) {
 	title := mapTitle(t, "700 $aA$4trl", "700 $aB$eIllustratorin.", "700 $aC$4http://id.loc.gov/vocabulary/relators/nrt", "700 $aD$4oth")
 
 	expected := []domain.Person{
-		{Name: "A", Role: "Übersetzung"}, {Name: "B", Role: "Illustration"}, {Name: "C", Role: "Sprecher/in"}, {Name: "D"},
+		{Name: "A", Role: "Übersetzung"}, {Name: "B", Role: "Illustration"}, {Name: "C", Role: "Sprecher:in"}, {Name: "D"},
 	}
 	assert.Equal(t, expected, title.People)
 }
@@ -56,7 +56,7 @@ func TestPeopleHaveGermanRoles(t *testing.T) {
 func TestPersonWithTwoEntriesIsListedOnce(t *testing.T) {
 	title := mapTitle(t, "100 $aVoss, Ida$4aut", "700 $aVoss, Ida$4ill")
 
-	assert.Equal(t, []domain.Person{{Name: "Ida Voss", Role: "Autor/in, Illustration"}}, title.People)
+	assert.Equal(t, []domain.Person{{Name: "Ida Voss", Role: "Autor:in, Illustration"}}, title.People)
 }
 
 func TestPublisherIsNoContributor(t *testing.T) {

@@ -25,11 +25,12 @@ var (
 
 // cleanText returns NFC text without non-filing markers, markup, invisible characters and redundant spaces.
 func cleanText(text string) string {
+	text = strings.Map(dropInvisibleCharacter, text)
 	if strings.ContainsAny(text, "<>¬") {
 		text = htmlInlinePattern.ReplaceAllString(markerRemover.Replace(text), "")
 		text = htmlBreakPattern.ReplaceAllString(text, " ")
 	}
-	return norm.NFC.String(strings.Join(strings.Fields(strings.Map(dropInvisibleCharacter, text)), " "))
+	return norm.NFC.String(strings.Join(strings.Fields(text), " "))
 }
 
 // dropInvisibleCharacter keeps the joiners, on which emoji and Persian spelling depend.
