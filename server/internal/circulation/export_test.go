@@ -4,4 +4,7 @@ package circulation
 const (
 	RenewabilityMargin = renewabilityMargin
 	LockWaitMargin     = lockWaitMargin
+	WriteStartMargin   = writeStartMargin
 )
+
+var WithMargin = withMargin

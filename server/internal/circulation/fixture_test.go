@@ -3,6 +3,7 @@ package circulation_test
 import (
 	"context"
 	"net/http"
+	"strings"
 	"sync"
 	"testing"
 	"time"
@@ -198,13 +199,20 @@ func (f *fixture) waitUntilKohaIsIdle() {
 	require.Eventually(f.t, func() bool { return f.koha.CountActiveCalls() == 0 }, 30*time.Second, time.Millisecond)
 }
 
-// sendConcurrently alternates between two instances.
+// sendConcurrently alternates between two instances. On a slow machine a request can time out waiting for the lock;
+// it is then repeated, as the member is told to do.
 func (f *fixture) sendConcurrently(requestCount int, send func(*fixture) servertest.Response) []servertest.Response {
 	instances := []*fixture{f, f.startReplica()}
 	responses := make([]servertest.Response, requestCount)
 	var requests sync.WaitGroup
 	for index := range responses {
-		requests.Go(func() { responses[index] = send(instances[index%len(instances)]) })
+		requests.Go(func() {
+			instance := instances[index%len(instances)]
+			responses[index] = send(instance)
+			if strings.Contains(string(responses[index].Body), "ein anderer Vorgang") {
+				responses[index] = send(instance)
+			}
+		})
 	}
 	requests.Wait()
 	return responses

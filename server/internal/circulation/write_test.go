@@ -207,3 +207,18 @@ func TestWriteIsRepeatedOnceWithNewTokenAfterExpiry(t *testing.T) {
 
 	assert.Equal(t, new(1), f.renewLoan(loan).RenewalsUsed)
 }
+
+func TestWriteIsNotSentTooCloseToTheDeadline(t *testing.T) {
+	f := startFixture(t)
+	loanIDs := []string{f.addLoan().ID.String()}
+	ctx := f.newShortContext(circulation.LockWaitMargin)
+	gate := f.koha.AddGate(fakekoha.RoutePatronLoans)
+	lastStartCtx, cancel := circulation.WithMargin(ctx, circulation.WriteStartMargin)
+	defer cancel()
+	context.AfterFunc(lastStartCtx, gate.Release)
+
+	_, err := f.server.Application.Circulation.RenewLoans(ctx, f.member.ID.String(), loanIDs, nil)
+
+	require.ErrorContains(t, err, "deadline is too close")
+	assert.Zero(t, f.koha.CountWrites())
+}
