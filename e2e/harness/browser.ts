@@ -36,7 +36,8 @@ function findChromium(): string {
 export function launchBrowser(): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-background-networking', '--disable-gpu'],
+    // With an emulated scale factor alone, Chromium snaps boxes to points; a phone snaps to pixels.
+    args: ['--disable-background-networking', '--disable-gpu', '--force-device-scale-factor=2'],
   });
 }
 

@@ -1,4 +1,7 @@
 import type { Scene } from './scene';
+import { accountScenes } from './scenes/account';
+import { cardScenes } from './scenes/cards';
+import { reservationScenes } from './scenes/reservation';
 import { searchScenes } from './scenes/search';
 import { settingsScenes } from './scenes/settings';
 import { titleScenes } from './scenes/title';
@@ -7,6 +10,9 @@ import { wishlistScenes } from './scenes/wishlist';
 export const SCENES: Scene[] = [
   ...searchScenes,
   ...titleScenes,
+  ...reservationScenes,
   ...wishlistScenes,
+  ...accountScenes,
+  ...cardScenes,
   ...settingsScenes,
 ];

@@ -1,5 +1,5 @@
 import type { Account } from '../../features/accounts/domain/account';
-import { Chip, ChipRow } from '../actions/Chip';
+import { ChipSelector, type ChipOption } from './ChipSelector';
 
 interface AccountChipsProps {
   accounts: readonly Account[];
@@ -13,18 +13,11 @@ export function AccountChips({ accounts, selectedId, onSelect, disabled }: Accou
   if (accounts.length < 2) {
     return null;
   }
-  return (
-    <ChipRow>
-      {accounts.map(({ id, displayName }) => (
-        <Chip
-          key={id}
-          label={displayName}
-          icon={id === selectedId ? 'person' : undefined}
-          selected={id === selectedId}
-          disabled={disabled}
-          onPress={() => onSelect(id)}
-        />
-      ))}
-    </ChipRow>
-  );
+  const options = accounts.map(({ id, displayName }): ChipOption => ({
+    id,
+    label: displayName,
+    icon: id === selectedId ? 'person' : undefined,
+    disabled,
+  }));
+  return <ChipSelector options={options} selectedId={selectedId} onSelect={onSelect} />;
 }

@@ -37,7 +37,7 @@ export function LockNotice() {
         icon="keypad-outline"
         tone="warning"
         title="Kein Gerätecode eingerichtet"
-        message="Ohne Gerätecode lässt sich Ihr Konto nicht entsperren. Richten Sie in den Einstellungen des Geräts einen Code ein, oder entfernen Sie die Ausweise und melden Sie sich neu an."
+        message="Zum Entsperren braucht das Gerät einen Code. Richten Sie ihn in den Einstellungen ein, oder entfernen Sie die Ausweise und melden Sie sich neu an."
         action={{ label: 'Erneut versuchen', variant: 'primary', onPress: unlock.run }}
         secondaryAction={{
           label: 'Alle Ausweise entfernen',

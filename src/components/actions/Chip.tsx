@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
@@ -90,9 +90,11 @@ export function CountBadge({ count }: { count: number }) {
 }
 
 /** Scrolls chips horizontally from edge to edge. Its parent must have the screen gutter as padding. */
-export function ChipRow({ children }: { children: ReactNode }) {
+export function ChipRow({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   return (
     <ScrollView
+      ref={ref}
+
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

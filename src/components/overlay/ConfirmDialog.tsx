@@ -79,6 +79,6 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   dialog: { marginHorizontal: spacing.xl, borderRadius: radii.sheet },
-  content: { gap: spacing.sm, padding: 20 },
-  actions: { gap: spacing.xs, paddingHorizontal: 20, paddingBottom: spacing.md },
+  content: { gap: spacing.sm, padding: 20, paddingBottom: spacing.sm },
+  actions: { gap: spacing.xs, paddingHorizontal: 20, paddingVertical: spacing.md },
 });

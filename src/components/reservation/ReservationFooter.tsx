@@ -12,7 +12,7 @@ import { radii, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
 import { ErrorBanner } from '../account/ErrorBanner';
 import { Button } from '../actions/Button';
-import { OfflineBanner } from '../feedback/Banner';
+import { Banner, OfflineBanner } from '../feedback/Banner';
 import { useAnnouncement } from '../feedback/useAnnouncement';
 import { AppText } from '../text/AppText';
 import { Icon } from '../text/Icon';
@@ -24,12 +24,16 @@ export function ReservationFooter({ form }: { form: ReservationForm }) {
   const { error, isPending, run } = form.submission;
   return (
     <>
-      <ErrorBanner
-        title={
-          isFeeChangedError(error) ? 'Die Gebühr hat sich geändert' : 'Vorbestellung nicht möglich'
-        }
-        error={error}
-      />
+      {isFeeChangedError(error) ? (
+        <Banner
+          tone="warning"
+          icon="warning"
+          title="Die Gebühr hat sich geändert"
+          message="Bitte bestätigen Sie erneut."
+        />
+      ) : (
+        <ErrorBanner title="Vorbestellung nicht möglich" error={error} />
+      )}
       <FeeStatus form={form} />
       <Button
         label={isChargeable(form.quote) ? 'Gebührenpflichtig bestätigen' : 'Bestätigen'}

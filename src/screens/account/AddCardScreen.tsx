@@ -52,7 +52,7 @@ export function AddCardScreen({ navigation, route }: StackScreenProps<'AddCard'>
             <AppText color="onSurfaceVariant" centered>
               {storedAccount
                 ? `Geben Sie das aktuelle Passwort für „${storedAccount.displayName}“ ein.`
-                : `Melden Sie sich mit Ihrem Ausweis an${library ? `:\n${library.name}` : '.'}`}
+                : `Melden Sie sich mit Ihrem Ausweis der ${library?.name ?? 'Bibliothek'} an.`}
             </AppText>
           </View>
         )}

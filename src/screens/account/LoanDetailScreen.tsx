@@ -25,6 +25,8 @@ import {
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
 
+const LONG_TITLE_LENGTH = 60;
+
 export function LoanDetailScreen({ route: { params } }: StackScreenProps<'LoanDetail'>) {
   const loan = listLoans(useAccountOverviews()).find(
     ({ account, item }) => account.id === params.accountId && item.id === params.loanId,
@@ -55,7 +57,11 @@ function LoanDetails({ account, item }: OwnedLoan) {
       <View style={styles.hero}>
         <Cover {...item} size="shelf" />
         <View style={styles.heading}>
-          <AppText variant="heading" role="heading" centered>
+          <AppText
+            variant={item.title.length > LONG_TITLE_LENGTH ? 'title' : 'heading'}
+            role="heading"
+            centered
+          >
             {item.title}
           </AppText>
           {item.authors.length > 0 && (

@@ -40,6 +40,6 @@ test('keeps the results of the first batch when the second fails', async () => {
 
   const outcomes = await renewLoans(accounts, loans);
 
-  const statuses = Object.values(outcomes).map((outcome) => outcome?.status);
+  const statuses = Object.values(outcomes).map((outcome) => outcome.status);
   expect(statuses).toEqual([...Array(10).fill('renewed'), 'unconfirmed', 'unconfirmed']);
 });

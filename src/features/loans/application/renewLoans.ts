@@ -43,7 +43,7 @@ async function renewAccountLoans(
     return [
       getItemKey(loan),
       result
-        ? toRenewalOutcome(result)
+        ? toRenewalOutcome(loan.item, result)
         : { status: 'unconfirmed', reason: failureReason, renewalsUsed },
     ];
   });

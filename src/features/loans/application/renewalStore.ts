@@ -2,7 +2,6 @@ import { createStore } from 'zustand/vanilla';
 
 import type { OwnedLoan } from '../domain/loanList';
 import { getSelectionKey, type RenewalOutcomes } from '../domain/renewal';
-import { getItemKey } from '../../accounts/domain/accountOverview';
 
 export interface RenewalState {
   selectedKeys: ReadonlySet<string>;
@@ -37,13 +36,11 @@ export function createRenewalStore() {
     setState({ selectedKeys });
   }
 
-  /** Unconfirmed loans stay selected for a retry. */
-  function recordOutcomes(loans: readonly OwnedLoan[], outcomes: RenewalOutcomes): void {
-    setSelected(
-      loans.filter((loan) => outcomes[getItemKey(loan)]?.status !== 'unconfirmed'),
-      false,
-    );
-    setState((state) => ({ outcomes: { ...state.outcomes, ...outcomes } }));
+  function recordOutcomes(outcomes: RenewalOutcomes): void {
+    setState((state) => ({
+      selectedKeys: new Set(),
+      outcomes: { ...state.outcomes, ...outcomes },
+    }));
   }
 
   return { ...store, setSelected, recordOutcomes, clearOutcomes: () => setState({ outcomes: {} }) };

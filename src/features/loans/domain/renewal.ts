@@ -1,17 +1,18 @@
 import type { Loan, RenewalRequest, RenewalResult } from '../../../core/api/generated/types.gen';
+import { formatDate, type CalendarDate } from '../../../core/format/dates';
 import { parseCents } from '../../../core/format/money';
 import { formatCount } from '../../../core/format/numbers';
 import { getItemKey } from '../../accounts/domain/accountOverview';
 import type { OwnedLoan } from './loanList';
 
 export type RenewalOutcome =
-  | { status: 'renewed' }
+  | { status: 'renewed'; dueDate: CalendarDate }
   | { status: 'refused'; reason: string }
   /** The request failed, so the library may or may not have renewed the loan. */
   | { status: 'unconfirmed'; reason: string; renewalsUsed: number };
 
 /** By `getItemKey`. */
-export type RenewalOutcomes = Partial<Record<string, RenewalOutcome>>;
+export type RenewalOutcomes = Record<string, RenewalOutcome>;
 
 /**
  * Includes the renewal count, so a loan leaves the selection as soon as a sync shows it renewed.
@@ -45,16 +46,16 @@ export function applyRenewalResult(loan: Loan, result: RenewalResult | undefined
   return { ...loan, dueDate, renewalsUsed };
 }
 
-export function toRenewalOutcome(result: RenewalResult): RenewalOutcome {
+export function toRenewalOutcome(loan: Loan, result: RenewalResult): RenewalOutcome {
   return result.ok
-    ? { status: 'renewed' }
+    ? { status: 'renewed', dueDate: result.dueDate ?? loan.dueDate }
     : { status: 'refused', reason: result.reason ?? 'Die Bibliothek hat nicht verlängert.' };
 }
 
 /** Resolves an unconfirmed renewal once a sync shows that it took effect. */
 export function resolveOutcome(outcome: RenewalOutcome, loan: Loan): RenewalOutcome {
   const isRenewed = outcome.status === 'unconfirmed' && loan.renewalsUsed > outcome.renewalsUsed;
-  return isRenewed ? { status: 'renewed' } : outcome;
+  return isRenewed ? { status: 'renewed', dueDate: loan.dueDate } : outcome;
 }
 
 export interface RenewalSummary {
@@ -63,19 +64,24 @@ export interface RenewalSummary {
   message: string;
 }
 
-export function summarizeOutcomes(outcomes: RenewalOutcomes): RenewalSummary {
-  const statuses = Object.values(outcomes).map((outcome) => outcome?.status);
-  const renewedCount = statuses.filter((status) => status === 'renewed').length;
-  if (renewedCount === statuses.length) {
-    const title = `${formatCount(renewedCount, 'Medium', 'Medien')} verlängert`;
-    return { tone: 'success', title, message: 'Die neue Frist steht in der Liste.' };
+/** A renewed loan moves down the list and often out of view, so the summary names the new date. */
+export function summarizeOutcomes(outcomes: readonly RenewalOutcome[]): RenewalSummary {
+  const dueDates = outcomes
+    .flatMap((outcome) => (outcome.status === 'renewed' ? outcome.dueDate : []))
+    .sort();
+  const [earliestDate] = dueDates;
+  if (earliestDate === undefined) {
+    const isUnconfirmed = outcomes.some(({ status }) => status === 'unconfirmed');
+    const title = isUnconfirmed ? 'Verlängerung nicht bestätigt' : 'Nicht verlängert';
+    return { tone: 'error', title, message: 'Den Grund sehen Sie in der Liste.' };
   }
-  const message = 'Den Grund sehen Sie in der Liste.';
-  if (renewedCount > 0) {
-    return { tone: 'warning', title: `${renewedCount} von ${statuses.length} verlängert`, message };
-  }
-  const title = statuses.includes('unconfirmed')
-    ? 'Verlängerung nicht bestätigt'
-    : 'Nicht verlängert';
-  return { tone: 'error', title, message };
+  const dateLabel = earliestDate === dueDates.at(-1) ? 'Neue Frist' : 'Früheste neue Frist';
+  const message = `${dateLabel}: ${formatDate(earliestDate)}`;
+  return dueDates.length === outcomes.length
+    ? {
+        tone: 'success',
+        title: `${formatCount(dueDates.length, 'Medium', 'Medien')} verlängert`,
+        message,
+      }
+    : { tone: 'warning', title: `${dueDates.length} von ${outcomes.length} verlängert`, message };
 }

@@ -8,13 +8,41 @@ import { radii, spacing } from '../../../theme/metrics';
 const BAR_COLOR = '#000000';
 const PAPER_COLOR = '#FFFFFF';
 const BAR_HEIGHT = 104;
+const VERTICAL_SIDE_MARGIN = 64;
+const MIN_MODULE_WIDTH = 1;
 const MAX_MODULE_WIDTH = 3;
+const LONG_NUMBER_LENGTH = 16;
 
 /** Every bar must be a whole number of pixels wide, or rounding distorts the bars' ratios. */
-function getModuleWidth(availableWidth: number, barcode: Barcode): number {
-  const pixelRatio = PixelRatio.get();
-  const exactWidth = Math.min(availableWidth / barcode.width, MAX_MODULE_WIDTH);
-  return Math.floor(exactWidth * pixelRatio) / pixelRatio;
+function floorToPixel(length: number): number {
+  return Math.floor(length * PixelRatio.get()) / PixelRatio.get();
+}
+
+/** Turns a barcode by 90° if its bars would otherwise be too thin to scan. */
+function Bars({ barcode, availableWidth }: { barcode: Barcode; availableWidth: number }) {
+  const fittingWidth = Math.min(availableWidth / barcode.width, MAX_MODULE_WIDTH);
+  const isVertical = fittingWidth < MIN_MODULE_WIDTH;
+  const moduleWidth = floorToPixel(Math.max(fittingWidth, MIN_MODULE_WIDTH));
+  const length = barcode.width * moduleWidth;
+  const frame = isVertical
+    ? { height: length, marginHorizontal: VERTICAL_SIDE_MARGIN }
+    : { height: BAR_HEIGHT, marginLeft: Math.floor((availableWidth - length) / 2) };
+
+  return (
+    <View style={frame}>
+      {barcode.bars.map(({ start, width }) => (
+        <View
+          key={start}
+          style={[
+            styles.bar,
+            isVertical
+              ? { top: start * moduleWidth, height: width * moduleWidth, left: 0, right: 0 }
+              : { left: start * moduleWidth, width: width * moduleWidth, top: 0, bottom: 0 },
+          ]}
+        />
+      ))}
+    </View>
+  );
 }
 
 /** Shows only the number if `barcode` is null. */
@@ -26,7 +54,6 @@ export function BarcodeView({
   cardNumber: string;
 }) {
   const [availableWidth, setAvailableWidth] = useState(0);
-  const moduleWidth = barcode ? getModuleWidth(availableWidth, barcode) : 0;
 
   return (
     <View
@@ -36,22 +63,10 @@ export function BarcodeView({
       onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}
       style={styles.paper}
     >
-      {barcode && (
-        <View
-          style={[
-            styles.bars,
-            { marginLeft: Math.floor((availableWidth - barcode.width * moduleWidth) / 2) },
-          ]}
-        >
-          {barcode.bars.map(({ start, width }) => (
-            <View
-              key={start}
-              style={[styles.bar, { left: start * moduleWidth, width: width * moduleWidth }]}
-            />
-          ))}
-        </View>
-      )}
-      <Text style={styles.number}>{cardNumber}</Text>
+      {barcode && availableWidth > 0 && <Bars barcode={barcode} availableWidth={availableWidth} />}
+      <Text style={[styles.number, cardNumber.length > LONG_NUMBER_LENGTH && styles.longNumber]}>
+        {cardNumber}
+      </Text>
     </View>
   );
 }
@@ -64,8 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: PAPER_COLOR,
   },
-  bars: { height: BAR_HEIGHT },
-  bar: { position: 'absolute', top: 0, bottom: 0, backgroundColor: BAR_COLOR },
+  bar: { position: 'absolute', backgroundColor: BAR_COLOR },
   number: {
     paddingHorizontal: spacing.sm,
     color: BAR_COLOR,
@@ -75,4 +89,5 @@ const styles = StyleSheet.create({
     letterSpacing: 1.5,
     textAlign: 'center',
   },
+  longNumber: { fontSize: 15, letterSpacing: 0 },
 });

@@ -7,20 +7,29 @@ import { formatDate } from '../../../core/format/dates';
 import { formatCents, formatMoney, parseCents } from '../../../core/format/money';
 import { joinParts } from '../../../core/format/text';
 import type { OwnedFee } from '../../../features/fees/domain/feeList';
+import { spacing } from '../../../theme/metrics';
 
 export function FeeRow({ account, item, showsOwner }: OwnedFee & { showsOwner: boolean }) {
   return (
     <View accessible style={rowStyles.row}>
       <View style={styles.text}>
         <OwnerLabel name={showsOwner ? account.displayName : undefined} />
-        <AppText variant="title">{item.reason}</AppText>
-        <AppText variant="secondary" color="onSurfaceVariant">
-          {joinParts([item.description, formatDate(item.date)])}
+        <View style={styles.headline}>
+          <AppText variant="title" style={styles.reason}>
+            {item.reason}
+          </AppText>
+          <AppText
+            variant="title"
+            color={parseCents(item.amount) < 0 ? 'success' : 'onSurface'}
+            style={styles.amount}
+          >
+            {formatMoney(item.amount)}
+          </AppText>
+        </View>
+        <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={3}>
+          {joinParts([formatDate(item.date), item.description])}
         </AppText>
       </View>
-      <AppText variant="title" color={parseCents(item.amount) < 0 ? 'success' : 'onSurface'}>
-        {formatMoney(item.amount)}
-      </AppText>
     </View>
   );
 }
@@ -40,4 +49,7 @@ export function FeeTotalRow({ cents }: { cents: number }) {
 
 const styles = StyleSheet.create({
   text: { flex: 1 },
+  headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  reason: { flexShrink: 1 },
+  amount: { marginLeft: 'auto' },
 });

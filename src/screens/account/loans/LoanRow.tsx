@@ -46,7 +46,7 @@ function getStatusLine(loan: Loan, outcome: RenewalOutcome | undefined): StatusL
       return {
         icon: 'checkmark-circle',
         tone: 'success',
-        text: `Verlängert bis ${formatDate(loan.dueDate)}`,
+        text: `Verlängert bis ${formatDate(resolvedOutcome.dueDate)}`,
       };
     case 'refused':
       return { icon: 'close-circle', tone: 'error', text: resolvedOutcome.reason };

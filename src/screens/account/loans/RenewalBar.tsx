@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -11,6 +12,7 @@ import {
 } from '../../../features/loans/application/renewalStore';
 import type { OwnedLoan } from '../../../features/loans/domain/loanList';
 import { spacing } from '../../../theme/metrics';
+import { useColors } from '../../../theme/useColors';
 import { RenewalDialog } from './RenewalDialog';
 
 /** The space that the list keeps free, so that its end scrolls clear of the button. */
@@ -25,7 +27,8 @@ interface RenewalBarProps {
 /** The floating "Verlängern (n)" button. Offline it stays visible, to show that it is disabled. */
 export function RenewalBar({ loans, showsOwner, renewalStore }: RenewalBarProps) {
   const isOnline = useIsOnline();
-  const bottom = useBottomInset() + 10;
+  const { background } = useColors();
+  const paddingBottom = useBottomInset() + 10;
   const state = useStore(renewalStore);
   const selectedLoans = loans.filter((loan) => isLoanSelected(state, loan));
   // The dialog keeps the loans as they were shown, also if a sync changes them meanwhile.
@@ -34,7 +37,8 @@ export function RenewalBar({ loans, showsOwner, renewalStore }: RenewalBarProps)
   return (
     <>
       {(selectedLoans.length > 0 || !isOnline) && (
-        <View style={[styles.bar, { bottom }]}>
+        <View style={[styles.bar, { paddingBottom, backgroundColor: background }]}>
+          <LinearGradient colors={[`${background}00`, background]} style={styles.fade} />
           <Button
             label={`Verlängern (${selectedLoans.length})`}
             disabled={!isOnline}
@@ -56,5 +60,13 @@ export function RenewalBar({ loans, showsOwner, renewalStore }: RenewalBarProps)
 }
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
+  bar: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: spacing.gutter },
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: -spacing.lg,
+    height: spacing.lg,
+    pointerEvents: 'none',
+  },
 });

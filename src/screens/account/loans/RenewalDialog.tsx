@@ -26,7 +26,7 @@ import { spacing } from '../../../theme/metrics';
 interface RenewalDialogProps extends DialogProps {
   loans: readonly OwnedLoan[];
   showsOwner: boolean;
-  onOutcomes: (loans: readonly OwnedLoan[], outcomes: RenewalOutcomes) => void;
+  onOutcomes: (outcomes: RenewalOutcomes) => void;
 }
 
 export function RenewalDialog({
@@ -42,8 +42,8 @@ export function RenewalDialog({
 
   const renewal = useAsyncAction(async () => {
     const outcomes = await renewLoans(services, loans);
-    const summary = summarizeOutcomes(outcomes);
-    onOutcomes(loans, outcomes);
+    const summary = summarizeOutcomes(Object.values(outcomes));
+    onOutcomes(outcomes);
     onClose();
     haptics.play(summary.tone);
     showToast(summary);

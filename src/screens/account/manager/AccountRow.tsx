@@ -26,18 +26,27 @@ export function AccountRow({ account, onRename, onRemove }: AccountRowProps) {
         tone={signInProblem ? 'error' : 'primary'}
       />
       <View style={styles.text}>
-        <AppText variant="title">{displayName}</AppText>
-        <AppText variant="secondary" color="onSurfaceVariant">
+        <AppText variant="title" numberOfLines={3}>
+          {displayName}
+        </AppText>
+        <AppText
+          variant="secondary"
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
           {cardNumber}
         </AppText>
         {signInProblem && (
-          <TextLink
-            label="Anmeldung nötig"
-            accessibilityLabel={`Anmeldung nötig, Passwort für ${displayName} eingeben`}
-            color="error"
-            underlined
-            onPress={() => navigation.navigate('AddCard', { accountId: id })}
-          />
+          <View style={styles.link}>
+            <TextLink
+              label="Anmeldung nötig"
+              accessibilityLabel={`Anmeldung nötig, Passwort für ${displayName} eingeben`}
+              color="error"
+              underlined
+              onPress={() => navigation.navigate('AddCard', { accountId: id })}
+            />
+          </View>
         )}
       </View>
       <View style={styles.actions}>
@@ -58,6 +67,7 @@ export function AccountRow({ account, onRename, onRemove }: AccountRowProps) {
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, alignItems: 'flex-start' },
+  text: { flex: 1 },
+  link: { alignItems: 'flex-start' },
   actions: { flexDirection: 'row', gap: spacing.xs },
 });

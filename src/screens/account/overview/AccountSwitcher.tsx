@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow } from '../../../components/actions/Chip';
+import { ChipSelector, type ChipOption } from '../../../components/account/ChipSelector';
 import { IconButton } from '../../../components/actions/IconButton';
 import type { IconName } from '../../../components/text/Icon';
 import { useToday } from '../../../core/device/useToday';
@@ -15,6 +15,13 @@ import {
   summarizeAccounts,
 } from '../../../features/accounts/domain/accountSummary';
 import { spacing } from '../../../theme/metrics';
+
+const HOUSEHOLD_OPTION: ChipOption = {
+  id: HOUSEHOLD_ID,
+  label: 'Alle',
+  accessibilityLabel: 'Alle Ausweise',
+  icon: 'people',
+};
 
 interface AccountSwitcherProps {
   overviews: readonly AccountOverview[];
@@ -32,37 +39,29 @@ function getChipIcon({ account }: AccountOverview, isSelected: boolean): IconNam
 export function AccountSwitcher({ overviews, selectedId, onSelect }: AccountSwitcherProps) {
   const navigation = useNavigation();
   const today = useToday();
+  const isHousehold = overviews.length > 1;
+  const cardOptions = overviews.map((overview): ChipOption => {
+    const { id, displayName, signInProblem } = overview.account;
+    const summary = summarizeAccounts([overview], today);
+    return {
+      id,
+      label: displayName,
+      accessibilityLabel: joinParts(
+        [displayName, describeAttentionItems(summary), signInProblem && 'Anmeldung nötig'],
+        ', ',
+      ),
+      icon: getChipIcon(overview, id === selectedId),
+      badgeCount: isHousehold ? countAttentionItems(summary) : 0,
+    };
+  });
 
   return (
     <View style={styles.container}>
-      <ChipRow>
-        {overviews.length > 1 && (
-          <Chip
-            label="Alle"
-            accessibilityLabel="Alle Ausweise"
-            icon="people"
-            selected={selectedId === HOUSEHOLD_ID}
-            onPress={() => onSelect(HOUSEHOLD_ID)}
-          />
-        )}
-        {overviews.map((overview) => {
-          const { id, displayName, signInProblem } = overview.account;
-          const summary = summarizeAccounts([overview], today);
-          return (
-            <Chip
-              key={id}
-              label={displayName}
-              accessibilityLabel={joinParts(
-                [displayName, describeAttentionItems(summary), signInProblem && 'Anmeldung nötig'],
-                ', ',
-              )}
-              icon={getChipIcon(overview, id === selectedId)}
-              badgeCount={overviews.length > 1 ? countAttentionItems(summary) : 0}
-              selected={id === selectedId}
-              onPress={() => onSelect(id)}
-            />
-          );
-        })}
+      <ChipSelector
+        options={isHousehold ? [HOUSEHOLD_OPTION, ...cardOptions] : cardOptions}
+        selectedId={selectedId}
+        onSelect={onSelect}
+      >
         {overviews.length < MAX_ACCOUNT_COUNT && (
           <IconButton
             icon="add"
@@ -70,7 +69,7 @@ export function AccountSwitcher({ overviews, selectedId, onSelect }: AccountSwit
             onPress={() => navigation.navigate('AddCard')}
           />
         )}
-      </ChipRow>
+      </ChipSelector>
     </View>
   );
 }

@@ -51,7 +51,7 @@ export function PauseSheet({
       visible={visible}
       onDismiss={onClose}
       dismissable={!pause.isPending}
-      title="Vorbestellung pausieren"
+      title="Pause einlegen"
       subtitle={reservation.item.title}
       footer={
         <>

@@ -5,6 +5,7 @@ import { TextField } from '../../../components/forms/TextField';
 import type { SignInFormState } from '../../../features/accounts/application/useSignInForm';
 import type { SignInForm } from '../../../features/accounts/domain/signInForm';
 import { useLibrary } from '../../../features/library/application/LibraryContext';
+import { useColors } from '../../../theme/useColors';
 
 type FormFieldProps = ComponentProps<typeof TextField> & {
   control: Control<SignInForm>;
@@ -30,6 +31,7 @@ function FormField({ control, name, ...textFieldProps }: FormFieldProps) {
 
 export function SignInFields({ form, isNewCard }: { form: SignInFormState; isNewCard: boolean }) {
   const { control, setFocus, submission } = form;
+  const colors = useColors();
   const passwordHint = useLibrary()?.passwordHint ?? undefined;
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
 
@@ -41,6 +43,7 @@ export function SignInFields({ form, isNewCard }: { form: SignInFormState; isNew
         label="Ausweisnummer"
         placeholder="Steht auf Ihrem Ausweis"
         editable={isNewCard}
+        {...(!isNewCard && { style: { backgroundColor: colors.surfaceVariant } })}
         autoComplete="username"
         autoCapitalize="none"
         autoCorrect={false}
