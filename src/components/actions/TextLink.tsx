@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   pressed: { opacity: 0.6 },
-  label: { flexShrink: 1, fontWeight: '700' },
+  label: { flexShrink: 1, fontWeight: '700', textAlign: 'center' },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -29,15 +29,7 @@ export function ListRow({
 }: ListRowProps) {
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        {description ? (
-          <AppText variant="secondary" color="onSurfaceVariant">
-            {description}
-          </AppText>
-        ) : null}
-      </View>
+      <ListRowContent title={title} description={description} icon={icon} tone={tone} />
       {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />)}
     </>
   );
@@ -49,6 +41,27 @@ export function ListRow({
     <RowPressable aria-label={accessibilityLabel} onPress={onPress}>
       {content}
     </RowPressable>
+  );
+}
+
+export function ListRowContent({
+  title,
+  description,
+  icon,
+  tone,
+}: Pick<ListRowProps, 'title' | 'description' | 'icon' | 'tone'>) {
+  return (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        {description ? (
+          <AppText variant="secondary" color="onSurfaceVariant">
+            {description}
+          </AppText>
+        ) : null}
+      </View>
+    </>
   );
 }
 

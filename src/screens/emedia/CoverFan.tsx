@@ -64,9 +64,11 @@ const styles = StyleSheet.create({
     borderRadius: 32,
     backgroundColor: coverOverlays.motif,
   },
-  left: { transform: [{ translateX: 18 }, { translateY: 6 }, { rotate: '-8deg' }, { scale: 0.8 }] },
+  left: {
+    transform: [{ translateX: 23 }, { translateY: 6 }, { rotate: '-8deg' }, { scale: 0.76 }],
+  },
   center: { zIndex: 1 },
   right: {
-    transform: [{ translateX: -18 }, { translateY: 6 }, { rotate: '8deg' }, { scale: 0.8 }],
+    transform: [{ translateX: -23 }, { translateY: 6 }, { rotate: '8deg' }, { scale: 0.76 }],
   },
 });

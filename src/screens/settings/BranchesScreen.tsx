@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { OfflineState, RequestErrorState } from '../../components/feedback/RequestErrorState';
 import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
+import { Card } from '../../components/layout/Card';
 import { StackHeader } from '../../components/layout/Header';
 import { Screen, ScrollScreen, useScrollContentStyle } from '../../components/layout/Screen';
 import type { Library } from '../../core/api/generated/types.gen';
@@ -10,7 +11,7 @@ import { useIsOnline } from '../../core/device/DeviceContext';
 import { useLibrary, useLibraryQuery } from '../../features/library/application/LibraryContext';
 import { useLibraryTime } from '../../features/library/application/useLibraryTime';
 import { sortBranches } from '../../features/library/domain/branches';
-import { radii, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { BranchCard } from './BranchCard';
 
 export function BranchesScreen() {
@@ -38,8 +39,9 @@ export function BranchesScreen() {
       )}
       {isOnline && query.isPending && (
         <Skeleton accessibilityLabel="Standorte werden geladen" style={styles.cards}>
-          <SkeletonBlock width="100%" height={420} radius={radii.card} />
-          <SkeletonBlock width="100%" height={96} radius={radii.card} />
+          {[9, 2, 2].map((lineCount, index) => (
+            <CardSkeleton key={index} lineCount={lineCount} />
+          ))}
         </Skeleton>
       )}
     </ScrollScreen>
@@ -73,6 +75,18 @@ function BranchList({ library }: { library: Library }) {
   );
 }
 
+function CardSkeleton({ lineCount }: { lineCount: number }) {
+  return (
+    <Card style={styles.skeletonCard}>
+      <SkeletonBlock width="50%" height={18} />
+      {Array.from({ length: lineCount }, (_, index) => (
+        <SkeletonBlock key={index} width={index < 2 ? '65%' : '100%'} height={14} />
+      ))}
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
+  skeletonCard: { gap: spacing.md },
   cards: { gap: spacing.md, paddingTop: spacing.xs },
 });

@@ -61,10 +61,9 @@ describe('settings', () => {
 
   it('reports a setting that could not be saved', async () => {
     await openSettings();
-    const reminderSwitch = await screen.findByRole('switch', { name: 'An Rückgabe erinnern' });
     environment.device.storage.failNext('write', { key: 'settings' });
 
-    await act(async () => fireEvent(reminderSwitch, 'valueChange', false));
+    await press('An Rückgabe erinnern', 'switch');
 
     expect(await screen.findByText('Einstellung nicht gespeichert')).toBeOnTheScreen();
   });

@@ -16,12 +16,14 @@ export type TitleSummary = Pick<
 
 const MAX_AUTHOR_LIST_LENGTH = 36;
 
-/** Names all authors if the list is short, else only the first. */
+/** Returns all authors if their list is short, else only the first. */
+export function listNamedAuthors(authors: readonly string[]): readonly string[] {
+  return authors.join(', ').length > MAX_AUTHOR_LIST_LENGTH ? authors.slice(0, 1) : authors;
+}
+
 export function formatAuthors(authors: readonly string[]): string {
-  const names = authors.join(', ');
-  return authors.length > 1 && names.length > MAX_AUTHOR_LIST_LENGTH
-    ? `${authors[0]} u. a.`
-    : names;
+  const namedAuthors = listNamedAuthors(authors);
+  return namedAuthors.join(', ') + (namedAuthors.length < authors.length ? ' u. a.' : '');
 }
 
 /** Concatenates pages. A title that a catalog update moved onto a later page is listed once. */

@@ -33,5 +33,5 @@ export function CopyRow({ copy }: { copy: Copy }) {
 
 const styles = StyleSheet.create({
   text: { flex: 1 },
-  status: { alignItems: 'flex-end', gap: 2, maxWidth: '52%' },
+  status: { alignItems: 'flex-end', gap: 2, maxWidth: '44%' },
 });

@@ -8,12 +8,10 @@ import { coverDimensions } from '../../../components/media/coverDimensions';
 import { FormatBadge } from '../../../components/media/FormatBadge';
 import { AppText } from '../../../components/text/AppText';
 import { Badge, BadgeRow } from '../../../components/text/Badge';
-import type { TitleSummary } from '../../../features/catalog/domain/titles';
+import { listNamedAuthors, type TitleSummary } from '../../../features/catalog/domain/titles';
 import { spacing } from '../../../theme/metrics';
 import type { TextVariant } from '../../../theme/typography';
 import { useLinkedSearch } from './useLinkedSearch';
-
-const MAX_LINKED_AUTHOR_COUNT = 3;
 
 function getTitleVariant({ length }: string): TextVariant {
   if (length > 110) {
@@ -38,7 +36,7 @@ export function TitleHero({ title }: { title: TitleSummary }) {
         </AppText>
       ) : null}
       <View style={styles.authors}>
-        {title.authors.slice(0, MAX_LINKED_AUTHOR_COUNT).map((author) => (
+        {listNamedAuthors(title.authors).map((author) => (
           <TextLink
             key={author}
             label={author}
@@ -80,7 +78,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: spacing.lg,
     minHeight: spacing.xl,
-    marginTop: -spacing.sm,
+    marginTop: -spacing.xs,
     marginBottom: -2,
   },
   skeleton: { gap: spacing.md },
