@@ -2,7 +2,10 @@ package search
 
 import (
 	"cmp"
+	"encoding/binary"
+	"errors"
 	"fmt"
+	"math"
 	"slices"
 	"strconv"
 	"strings"
@@ -17,19 +20,26 @@ const (
 	sortedNumberWidth = 6
 )
 
-// attributes are the values by which a title is counted, scored and sorted. They are held in memory
-// for every title.
+// attributes are the values by which every hit is counted and compared. They are small and apart
+// from titleKeys, because the time for a broad query is mostly that of loading them from memory.
 type attributes struct {
+	// sortKeyPrefix is the start of titleKeys.sortKey, as a number of the same order.
+	sortKeyPrefix uint64
+	// addedDate is YYYYMMDD, or 0.
+	addedDate int32
+	year      int16
+	// formatIndex is an index of domain.Formats.
+	formatIndex    uint8
+	titleWordCount uint8
+}
+
+// titleKeys are read for ties and for hits in the title.
+type titleKeys struct {
 	titleID string
 	// titleKey and shortTitleKey are the title with and without its article, as getPhraseKey returns it.
 	titleKey      string
 	shortTitleKey string
 	sortKey       string
-	addedDate     domain.Date
-	year          int32
-	// formatIndex is an index of domain.Formats.
-	formatIndex    uint8
-	titleWordCount uint16
 }
 
 // encodeAttributes returns the stored form, which decodes faster than JSON when the server starts.
@@ -39,35 +49,36 @@ func encodeAttributes(title domain.Title) []byte {
 		getPhraseKey(splitWords(title.Title)),
 		getPhraseKey(shortTitleWords),
 		getSortKey(shortTitleWords),
-		string(title.AddedDate),
+		cmp.Or(strings.ReplaceAll(string(title.AddedDate), "-", ""), "0"),
 		strconv.Itoa(title.Year),
 		string(title.Format),
 	}, attributeSeparator))
 }
 
-func decodeAttributes(titleID, encoded string) (attributes, error) {
+func decodeAttributes(titleID, encoded string) (attributes, titleKeys, error) {
 	values := strings.Split(encoded, attributeSeparator)
 	if len(values) != attributeCount {
-		return attributes{}, fmt.Errorf("title %q has %d attributes, expected %d", titleID, len(values), attributeCount)
+		return attributes{}, titleKeys{}, fmt.Errorf("title %q has %d attributes, expected %d", titleID, len(values), attributeCount)
 	}
-	year, err := strconv.ParseInt(values[4], 10, 32)
-	if err != nil {
-		return attributes{}, fmt.Errorf("parse year of title %q: %w", titleID, err)
+	keys := titleKeys{titleID: titleID, titleKey: values[0], shortTitleKey: values[1], sortKey: values[2]}
+	addedDate, dateError := strconv.Atoi(values[3])
+	year, yearError := strconv.Atoi(values[4])
+	if err := errors.Join(dateError, yearError); err != nil {
+		return attributes{}, titleKeys{}, fmt.Errorf("decode attributes of title %q: %w", titleID, err)
 	}
 	formatIndex := slices.Index(domain.Formats, domain.Format(values[5]))
 	if formatIndex < 0 {
 		formatIndex = slices.Index(domain.Formats, domain.FormatOther)
 	}
+	var sortKeyPrefix [8]byte
+	copy(sortKeyPrefix[:], keys.sortKey)
 	return attributes{
-		titleID:        titleID,
-		titleKey:       values[0],
-		shortTitleKey:  values[1],
-		sortKey:        values[2],
-		addedDate:      domain.Date(values[3]),
-		year:           int32(year),
+		sortKeyPrefix:  binary.BigEndian.Uint64(sortKeyPrefix[:]),
+		addedDate:      int32(addedDate),
+		year:           int16(year),
 		formatIndex:    uint8(formatIndex),
-		titleWordCount: uint16(strings.Count(values[0], " ") + 1),
-	}, nil
+		titleWordCount: uint8(min(strings.Count(keys.titleKey, " ")+1, math.MaxUint8)),
+	}, keys, nil
 }
 
 // getPhraseKey returns the form in which a query is compared with a whole title. It omits "und",

@@ -47,7 +47,9 @@ func buildClauses(parsed query) []clause {
 	}
 	fields := fieldsBySearchType[parsed.searchType]
 	var clauses []clause
-	for _, value := range parsed.words {
+	// Long words are rare, and the fewer titles remain, the fewer lookups the other words need.
+	byLength := func(a, b queryWord) int { return cmp.Compare(len(b.folded), len(a.folded)) }
+	for _, value := range slices.SortedFunc(slices.Values(parsed.words), byLength) {
 		clauses = append(clauses, buildWordClause(value, fields))
 	}
 	if len(parsed.words) > 1 && slices.Contains(fields, authorField) {

@@ -13,7 +13,6 @@ import (
 
 // formatWords let a query name the format: "Fitzek Hörbuch".
 var formatWords = map[domain.Format]string{
-	domain.FormatBook:      "Buch",
 	domain.FormatEbook:     "E-Book",
 	domain.FormatAudiobook: "Hörbuch",
 	domain.FormatDVD:       "DVD Film",

@@ -71,7 +71,7 @@ func (s *snapshot) findHits(request hitRequest) (hitList, error) {
 func (s *snapshot) findNewHits(limit int) ([]match, error) {
 	top := topHits{order: compareByAddedDate, limit: limit}
 	err := s.visitMatches(nil, func(hit match) {
-		if hit.attributes.addedDate != "" {
+		if hit.attributes.addedDate != 0 {
 			top.add(hit)
 		}
 	})
@@ -81,7 +81,7 @@ func (s *snapshot) findNewHits(limit int) ([]match, error) {
 func listTitleIDs(hits []match) []string {
 	titleIDs := make([]string, len(hits))
 	for index, hit := range hits {
-		titleIDs[index] = hit.attributes.titleID
+		titleIDs[index] = hit.keys.titleID
 	}
 	return titleIDs
 }

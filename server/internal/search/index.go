@@ -138,6 +138,9 @@ func (i *Index) applyPendingChanges(ctx context.Context) error {
 		if err != nil {
 			return fmt.Errorf("list changes after revision %d: %w", i.store.checkpoint.Revision, err)
 		}
+		if len(changes) == 0 {
+			return nil
+		}
 		if err := i.store.applyChanges(changes); err != nil {
 			// Reopening returns to the last state on disk and verifies it.
 			return errors.Join(err, i.closeStore())

@@ -18,6 +18,7 @@ type accumulator struct {
 // match is a title that satisfies every required clause.
 type match struct {
 	attributes     *attributes
+	keys           *titleKeys
 	document       int
 	score          int
 	titleWordCount int
@@ -52,13 +53,17 @@ type segmentMatcher struct {
 
 func (m segmentMatcher) visitMatches(required, optional []clause, visit func(match)) error {
 	requiredCount := uint8(len(required))
+	candidateCount := len(m.accumulators)
 	for index, value := range slices.Concat(required, optional) {
 		number := uint8(index + 1)
-		scoredCount, err := m.applyClause(value, number, min(number-1, requiredCount))
+		scoredCount, err := m.applyClause(value, number, min(number-1, requiredCount), candidateCount)
 		if err != nil {
 			return err
 		}
-		if scoredCount == 0 && !value.optional {
+		if !value.optional {
+			candidateCount = scoredCount
+		}
+		if candidateCount == 0 {
 			return nil
 		}
 	}
@@ -68,6 +73,7 @@ func (m segmentMatcher) visitMatches(required, optional []clause, visit func(mat
 		}
 		visit(match{
 			attributes:     &m.segment.attributes[number],
+			keys:           &m.segment.keys[number],
 			document:       m.segment.firstDocument + number,
 			score:          int(state.score),
 			titleWordCount: int(state.titleWordCount),
@@ -76,11 +82,14 @@ func (m segmentMatcher) visitMatches(required, optional []clause, visit func(mat
 	return nil
 }
 
-// applyClause scores each document of the clause once, provided that it has passed the first
-// passedCount clauses. It returns the number of scored documents.
-func (m segmentMatcher) applyClause(value clause, number, passedCount uint8) (int, error) {
+// applyClause scores each document of the clause once, provided that it is among the candidateCount
+// that have passed the first passedCount clauses. It returns the number of scored documents.
+func (m segmentMatcher) applyClause(value clause, number, passedCount uint8, candidateCount int) (int, error) {
 	scoredCount := 0
 	for _, selection := range value.lookups {
+		if scoredCount == candidateCount {
+			break
+		}
 		err := m.postings.visitLookup(selection, func(documents []uint32) {
 			for _, document := range documents {
 				state := &m.accumulators[document]

@@ -22,7 +22,7 @@ var (
 
 // stopWords improve a title's score but need not occur in it: "Krimi von Fitzek".
 var stopWords = newStringSet(`der die das des dem den ein eine einer eines einem einen und oder von vom
-	fur uber mit im in am an auf aus zu zum zur bei band bd teil folge the of and`)
+	fur uber mit im in am an auf aus zu zum zur bei band bd teil folge buch bucher the of and`)
 
 // query is a parsed query text.
 type query struct {

@@ -36,14 +36,15 @@ func scoreWholeTitle(parsed *query, hit match) int {
 	if hit.titleWordCount == 0 {
 		return 0
 	}
-	title := hit.attributes
+	title := hit.keys
 	if title.titleKey == parsed.phraseKey {
 		return 2 * exactTitleScore
 	}
 	if title.shortTitleKey == parsed.phraseKey {
 		return exactTitleScore
 	}
-	score := coverageScore * min(hit.titleWordCount, int(title.titleWordCount)) / int(title.titleWordCount)
+	wordCount := int(hit.attributes.titleWordCount)
+	score := coverageScore * min(hit.titleWordCount, wordCount) / wordCount
 	if strings.HasPrefix(title.titleKey, parsed.phraseKey) || strings.HasPrefix(title.shortTitleKey, parsed.phraseKey) {
 		score += titleStartScore
 	}
@@ -76,17 +77,20 @@ func compareByYear(a, b match) int {
 }
 
 func compareByTitle(a, b match) int {
-	if order := strings.Compare(a.attributes.sortKey, b.attributes.sortKey); order != 0 {
+	if a.attributes.sortKeyPrefix != b.attributes.sortKeyPrefix {
+		return cmp.Compare(a.attributes.sortKeyPrefix, b.attributes.sortKeyPrefix)
+	}
+	if order := strings.Compare(a.keys.sortKey, b.keys.sortKey); order != 0 {
 		return order
 	}
 	return compareByYear(a, b)
 }
 
 func compareByAddedDate(a, b match) int {
-	if order := strings.Compare(string(b.attributes.addedDate), string(a.attributes.addedDate)); order != 0 {
-		return order
+	if a.attributes.addedDate != b.attributes.addedDate {
+		return cmp.Compare(b.attributes.addedDate, a.attributes.addedDate)
 	}
-	return strings.Compare(a.attributes.titleID, b.attributes.titleID)
+	return strings.Compare(a.keys.titleID, b.keys.titleID)
 }
 
 // topHits keeps the first limit matches in order.

@@ -23,40 +23,46 @@ type segment struct {
 	deleted *roaring.Bitmap
 	// firstDocument is the snapshot's number of the segment's first document.
 	firstDocument int
-	attributes    []attributes
+	documentValues
 }
 
-// newSnapshot loads the attributes of every segment of reader that previous, which can be nil, lacks.
+// documentValues are held in memory for each document of a segment, by its number there.
+type documentValues struct {
+	attributes []attributes
+	keys       []titleKeys
+}
+
+// newSnapshot loads the documentValues of every segment of reader that previous, which can be nil, lacks.
 func newSnapshot(reader *scorch.IndexSnapshot, previous *snapshot) (*snapshot, error) {
-	loadedAttributes := map[uint64][]attributes{}
+	loadedValues := map[uint64]documentValues{}
 	if previous != nil {
 		for _, previousSegment := range previous.segments {
-			loadedAttributes[previousSegment.id] = previousSegment.attributes
+			loadedValues[previousSegment.id] = previousSegment.documentValues
 		}
 	}
 	result := &snapshot{reader: reader}
 	for _, source := range reader.Segments() {
-		segmentAttributes, isLoaded := loadedAttributes[source.Id()]
+		values, isLoaded := loadedValues[source.Id()]
 		if !isLoaded {
 			var err error
-			if segmentAttributes, err = loadAttributes(source.Segment()); err != nil {
+			if values, err = loadDocumentValues(source.Segment()); err != nil {
 				return nil, fmt.Errorf("load attributes of segment %d: %w", source.Id(), err)
 			}
 		}
 		result.segments = append(result.segments, segment{
-			id:            source.Id(),
-			data:          source.Segment(),
-			deleted:       source.Deleted(),
-			firstDocument: result.documentCount,
-			attributes:    segmentAttributes,
+			id:             source.Id(),
+			data:           source.Segment(),
+			deleted:        source.Deleted(),
+			firstDocument:  result.documentCount,
+			documentValues: values,
 		})
-		result.documentCount += len(segmentAttributes)
+		result.documentCount += len(values.attributes)
 	}
 	return result, nil
 }
 
-func loadAttributes(data segmentapi.Segment) ([]attributes, error) {
-	result := make([]attributes, data.Count())
+func loadDocumentValues(data segmentapi.Segment) (documentValues, error) {
+	result := documentValues{make([]attributes, data.Count()), make([]titleKeys, data.Count())}
 	var titleID, encoded string
 	readField := func(name string, _ byte, value []byte, _ []uint64) bool {
 		if name == attributesField {
@@ -66,13 +72,13 @@ func loadAttributes(data segmentapi.Segment) ([]attributes, error) {
 		}
 		return true
 	}
-	for number := range result {
+	for number := range result.attributes {
 		err := data.VisitStoredFields(uint64(number), readField)
 		if err != nil {
-			return nil, err
+			return documentValues{}, err
 		}
-		if result[number], err = decodeAttributes(titleID, encoded); err != nil {
-			return nil, err
+		if result.attributes[number], result.keys[number], err = decodeAttributes(titleID, encoded); err != nil {
+			return documentValues{}, err
 		}
 	}
 	return result, nil

@@ -14,7 +14,7 @@ import (
 
 // indexVersion must be incremented whenever a record would yield other terms or attributes.
 // An index of another version is rebuilt.
-const indexVersion = 1
+const indexVersion = 2
 
 const checkpointKey = "checkpoint"
 
