@@ -1,7 +1,6 @@
 package faulttest
 
 import (
-	"fmt"
 	"os"
 	"os/exec"
 	"path/filepath"
@@ -12,7 +11,9 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"leselicht/server/dev/fakekoha"
+	"leselicht/server/dev/harness"
 	"leselicht/server/internal/mysql/mysqltest"
+	"leselicht/server/internal/servertest"
 )
 
 const (
@@ -78,30 +79,21 @@ func (d *deployment) addTitle() {
 }
 
 func (d *deployment) newCommand(arguments ...string) *exec.Cmd {
-	command := exec.Command(binaryPath, arguments...)
-	for name, value := range map[string]string{
-		"DATABASE_URL":        d.databaseURL,
-		"DATA_DIRECTORY":      d.dataDirectory,
-		"LIBRARY_CONFIG":      d.libraryPath,
-		"LISTEN_ADDRESS":      "127.0.0.1:0",
-		"SESSION_SECRET":      "session-secret-of-32-bytes-for-tests",
-		"REQUESTS_PER_SECOND": "10000",
-		"KOHA_URL":            d.koha.URL,
-		"KOHA_OPAC_URL":       d.koha.URL,
-		"KOHA_CLIENT_ID":      fakekoha.ClientID,
-		"KOHA_CLIENT_SECRET":  fakekoha.ClientSecret,
-	} {
-		command.Env = append(command.Env, fmt.Sprintf("%s=%s", name, value))
+	environment := servertest.NewKohaEnvironment(d.koha.URL, fakekoha.ClientID, fakekoha.ClientSecret)
+	environment["LIBRARY_CONFIG"] = d.libraryPath
+	environment["LISTEN_ADDRESS"] = "127.0.0.1:0"
+	installation := harness.Installation{
+		BinaryPath: binaryPath, DatabaseURL: d.databaseURL, DataDirectory: d.dataDirectory, Environment: environment,
 	}
-	return command
+	return installation.NewCommand(d.t.Context(), arguments...)
 }
 
 // runCommand requires success and returns the output.
 func (d *deployment) runCommand(arguments ...string) string {
 	d.t.Helper()
 	p := startProcess(d.t, d.newCommand(arguments...))
-	require.NoError(d.t, p.waitForExit())
-	return p.readLog()
+	require.NoError(d.t, p.WaitForExit())
+	return p.ReadOutput()
 }
 
 func (d *deployment) launchServer() *process {

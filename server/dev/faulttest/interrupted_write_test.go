@@ -7,22 +7,23 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"leselicht/server/dev/fakekoha"
+	"leselicht/server/dev/harness"
 	"leselicht/server/internal/httpapi/api"
 )
 
 // write is a request that Koha would apply twice.
 type write struct {
 	route      fakekoha.Route
-	newRequest func(d *deployment, token string) request
+	newRequest func(d *deployment, token string) harness.Request
 	// assertAppliedOnce checks Koha's state and the reply to the request.
-	assertAppliedOnce func(t *testing.T, d *deployment, reply response)
+	assertAppliedOnce func(t *testing.T, d *deployment, reply harness.Response)
 }
 
 var writes = map[string]write{
 	"renewal": {
 		route:      fakekoha.RouteRenew,
 		newRequest: (*deployment).newRenewalRequest,
-		assertAppliedOnce: func(t *testing.T, d *deployment, reply response) {
+		assertAppliedOnce: func(t *testing.T, d *deployment, reply harness.Response) {
 			loan := d.koha.GetLoan(d.loan.ID)
 			assert.Equal(t, 1, loan.RenewalCount)
 			assert.Equal(t, new(string(loan.DueDate)), decodeBody[api.RenewalResultList](t, reply).Results[0].DueDate)
@@ -31,7 +32,7 @@ var writes = map[string]write{
 	"reservation": {
 		route:      fakekoha.RoutePlaceHold,
 		newRequest: (*deployment).newReservationRequest,
-		assertAppliedOnce: func(t *testing.T, d *deployment, reply response) {
+		assertAppliedOnce: func(t *testing.T, d *deployment, reply harness.Response) {
 			assert.Len(t, d.koha.ListHolds(d.member.ID), 1)
 			assert.Len(t, d.koha.ListFees(d.member.ID), 1)
 			assert.Equal(t, new("1.00"), decodeBody[api.ReservationReply](t, reply).Reservation.Fee)
@@ -44,9 +45,9 @@ type blockedWrite struct {
 	write
 	deployment *deployment
 	server     *server
-	request    request
+	request    harness.Request
 	gate       *fakekoha.Gate
-	reply      <-chan response
+	reply      <-chan harness.Response
 }
 
 func (d *deployment) startBlockedWrite(kind write) blockedWrite {
@@ -76,7 +77,7 @@ func runForEachWrite(t *testing.T, test func(t *testing.T, d *deployment, kind w
 func TestWriteThatKohaAppliedAfterAKillIsNotRepeated(t *testing.T) {
 	runForEachWrite(t, func(t *testing.T, d *deployment, kind write) {
 		blocked := d.startBlockedWrite(kind)
-		blocked.server.kill()
+		blocked.server.Kill()
 		blocked.finishInKoha()
 
 		actual := d.startServer().sendRequest(blocked.request)
@@ -88,7 +89,7 @@ func TestWriteThatKohaAppliedAfterAKillIsNotRepeated(t *testing.T) {
 func TestWriteThatKohaStillProcessesAfterARestartIsNotRepeated(t *testing.T) {
 	runForEachWrite(t, func(t *testing.T, d *deployment, kind write) {
 		blocked := d.startBlockedWrite(kind)
-		blocked.server.kill()
+		blocked.server.Kill()
 
 		actual := d.startServer().sendRequest(blocked.request)
 
@@ -103,7 +104,7 @@ func TestWriteIsNotRepeatedAfterMySQLLostItsLock(t *testing.T) {
 		blocked := d.startBlockedWrite(kind)
 		database.stop()
 		database.start()
-		blocked.server.waitForSuccess(newGetRequest("/readyz", ""))
+		blocked.server.waitForSuccess(harness.NewGetRequest("/readyz", ""))
 
 		blocked.server.sendRequest(blocked.request)
 		blocked.finishInKoha()
@@ -118,11 +119,11 @@ func TestShutdownCompletesOpenWrite(t *testing.T) {
 
 		blocked.server.sendTermination()
 		waitUntil(t, func(c *assert.CollectT) {
-			assert.NotEqual(c, http.StatusOK, blocked.server.sendRequest(newGetRequest("/healthz", "")).status)
+			assert.NotEqual(c, http.StatusOK, blocked.server.sendRequest(harness.NewGetRequest("/healthz", "")).Status)
 		})
 		blocked.gate.Release()
 
 		kind.assertAppliedOnce(t, d, <-blocked.reply)
-		assert.NoError(t, blocked.server.waitForExit())
+		assert.NoError(t, blocked.server.WaitForExit())
 	})
 }

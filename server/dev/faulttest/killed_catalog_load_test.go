@@ -25,7 +25,7 @@ func (d *deployment) killServerDuringHarvest() {
 	d.koha.AddFault(fakekoha.Fault{Kind: fakekoha.FaultHang, Route: fakekoha.RouteOAI, Page: hangingPage})
 	p := d.launchServer()
 	waitUntil(d.t, func(c *assert.CollectT) { assert.Equal(c, hangingPage, d.koha.CountCalls(fakekoha.RouteOAI)) })
-	p.kill()
+	p.Kill()
 	d.koha.ClearFaults()
 	d.koha.ResetCalls()
 }
@@ -86,7 +86,7 @@ func TestKilledImportCompletesWhenRepeated(t *testing.T) {
 	_, err = io.WriteString(input, content[:len(content)*3/4])
 	require.NoError(t, err)
 	s.waitForTitleCount(title, transactionSize)
-	importer.kill()
+	importer.Kill()
 	path := filepath.Join(t.TempDir(), "records.xml")
 	require.NoError(t, os.WriteFile(path, []byte(content), 0o600))
 

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"leselicht/server/dev/fakekoha"
+	"leselicht/server/dev/harness"
 	"leselicht/server/internal/httpapi/api"
 )
 
@@ -18,14 +19,14 @@ const (
 	maxCallsWhileHanging = 8
 )
 
-func (d *deployment) listAccountRequests(token string) []request {
-	return []request{
+func (d *deployment) listAccountRequests(token string) []harness.Request {
+	return []harness.Request{
 		d.newLoginRequest(),
-		newGetRequest("/account/profile", token),
-		newGetRequest("/account/loans", token),
-		newGetRequest("/account/reservations", token),
-		newGetRequest("/account/fees", token),
-		newGetRequest("/account/pickup-branches?titleId="+d.reservableTitleID.String(), token),
+		harness.NewGetRequest("/account/profile", token),
+		harness.NewGetRequest("/account/loans", token),
+		harness.NewGetRequest("/account/reservations", token),
+		harness.NewGetRequest("/account/fees", token),
+		harness.NewGetRequest("/account/pickup-branches?titleId="+d.reservableTitleID.String(), token),
 		d.newRenewalRequest(token),
 		d.newReservationRequest(token),
 	}
@@ -43,7 +44,7 @@ func TestKohaOutage(t *testing.T) {
 			d.koha.AddFault(fakekoha.Fault{Kind: kind})
 			d.koha.ResetCalls()
 			repeatedRequests := slices.Repeat(requests, requestsPerRoute)
-			var replies []<-chan response
+			var replies []<-chan harness.Response
 			for _, call := range repeatedRequests {
 				replies = append(replies, s.startRequest(call))
 			}
@@ -53,12 +54,12 @@ func TestKohaOutage(t *testing.T) {
 				assert.Equal(t, titleCount, s.getSearchPage(t, catalogQuery, 1).TotalCount)
 			})
 			t.Run("title detail falls back to the mirror", func(t *testing.T) {
-				actual := decodeBody[api.TitleWithCopies](t, s.sendRequest(newGetRequest("/catalog/titles/1", "")))
+				actual := decodeBody[api.TitleWithCopies](t, s.sendRequest(harness.NewGetRequest("/catalog/titles/1", "")))
 				assert.False(t, actual.CopiesLive)
 				assert.Len(t, actual.Copies, 1)
 			})
 			t.Run("server stays ready", func(t *testing.T) {
-				assert.Equal(t, http.StatusOK, s.sendRequest(newGetRequest("/readyz", "")).status)
+				assert.Equal(t, http.StatusOK, s.sendRequest(harness.NewGetRequest("/readyz", "")).Status)
 			})
 			t.Run("account routes answer 503 before the app's timeout", func(t *testing.T) {
 				for index, call := range repeatedRequests {
@@ -74,7 +75,7 @@ func TestKohaOutage(t *testing.T) {
 				d.koha.ClearFaults()
 				for _, call := range requests {
 					actual := s.sendRequest(call)
-					assert.Equal(t, http.StatusOK, actual.status, "%s %s: %s", call.method, call.path, actual.body)
+					assert.Equal(t, http.StatusOK, actual.Status, "%s %s: %s", call.Method, call.Path, actual.Body)
 				}
 			})
 		})

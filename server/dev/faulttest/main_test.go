@@ -2,17 +2,17 @@
 package faulttest
 
 import (
+	"context"
 	"errors"
 	"fmt"
 	"os"
-	"os/exec"
-	"path/filepath"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"leselicht/server/dev/harness"
 	// This import makes a change to the server invalidate the cached test result.
 	_ "leselicht/server/internal/application"
 )
@@ -37,9 +37,8 @@ func runWithBinary(m *testing.M) (err error) {
 		return err
 	}
 	defer func() { err = errors.Join(err, os.RemoveAll(directory)) }()
-	binaryPath = filepath.Join(directory, "leselicht")
-	if output, err := exec.Command("go", "build", "-o", binaryPath, "leselicht/server/cmd/leselicht").CombinedOutput(); err != nil {
-		return fmt.Errorf("build the server: %w\n%s", err, output)
+	if binaryPath, err = harness.BuildBinary(context.Background(), directory); err != nil {
+		return err
 	}
 	m.Run()
 	return nil

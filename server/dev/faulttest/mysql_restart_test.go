@@ -6,6 +6,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
+	"leselicht/server/dev/harness"
 	"leselicht/server/internal/httpapi/api"
 )
 
@@ -32,19 +33,19 @@ func TestMySQLRestart(t *testing.T) {
 
 			t.Run("routes answer 503 while it is down", func(t *testing.T) {
 				requests := append(d.listAccountRequests(token),
-					newGetRequest("/readyz", ""), newGetRequest("/catalog/titles/1", ""), newGetRequest("/catalog/search?q="+catalogQuery, ""))
+					harness.NewGetRequest("/readyz", ""), harness.NewGetRequest("/catalog/titles/1", ""), harness.NewGetRequest("/catalog/search?q="+catalogQuery, ""))
 				for _, call := range requests {
 					assertUnavailable(t, call, s.sendRequest(call))
 				}
 			})
 			t.Run("server stays alive while it is down", func(t *testing.T) {
-				assert.Equal(t, http.StatusOK, s.sendRequest(newGetRequest("/healthz", "")).status)
+				assert.Equal(t, http.StatusOK, s.sendRequest(harness.NewGetRequest("/healthz", "")).Status)
 			})
 
 			database.start()
 
 			t.Run("session is still valid", func(t *testing.T) {
-				assert.Len(t, decodeBody[api.LoanList](t, s.sendRequest(newGetRequest("/account/loans", token))).Loans, 1)
+				assert.Len(t, decodeBody[api.LoanList](t, s.sendRequest(harness.NewGetRequest("/account/loans", token))).Loans, 1)
 			})
 			t.Run("writes get their lock", func(t *testing.T) {
 				writes["renewal"].assertAppliedOnce(t, d, s.sendRequest(d.newRenewalRequest(token)))

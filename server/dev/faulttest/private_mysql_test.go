@@ -3,7 +3,6 @@ package faulttest
 import (
 	"cmp"
 	"database/sql"
-	"fmt"
 	"net"
 	"os"
 	"os/exec"
@@ -15,6 +14,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"leselicht/server/dev/harness"
 )
 
 // privateMySQL is a MySQL or MariaDB server with a temporary data directory.
@@ -41,11 +42,14 @@ func (d *deployment) usePrivateMySQL() *privateMySQL {
 	}
 	initializeDataDirectory(t, path, storageArguments)
 
-	port := findFreePort(t)
-	m := &privateMySQL{t: t, path: path, address: fmt.Sprintf("127.0.0.1:%d", port)}
+	address, err := harness.FindFreeAddress()
+	require.NoError(t, err)
+	host, port, err := net.SplitHostPort(address)
+	require.NoError(t, err)
+	m := &privateMySQL{t: t, path: path, address: address}
 	// The socket path is relative to the data directory, because its length is limited.
 	m.arguments = slices.Concat(storageArguments, []string{
-		"--bind-address=127.0.0.1", fmt.Sprintf("--port=%d", port), "--socket=mysql.sock", "--pid-file=mysql.pid",
+		"--bind-address=" + host, "--port=" + port, "--socket=mysql.sock", "--pid-file=mysql.pid",
 		"--skip-log-bin", "--loose-mysqlx=OFF",
 	})
 	m.start()
@@ -60,14 +64,7 @@ func initializeDataDirectory(t *testing.T, serverPath string, arguments []string
 	if strings.Contains(string(version), "MariaDB") {
 		command = exec.Command("mariadb-install-db", append(arguments, "--auth-root-authentication-method=normal", "--skip-test-db")...)
 	}
-	require.NoError(t, startProcess(t, command).waitForExit())
-}
-
-func findFreePort(t *testing.T) int {
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	defer listener.Close()
-	return listener.Addr().(*net.TCPAddr).Port
+	require.NoError(t, startProcess(t, command).WaitForExit())
 }
 
 func (m *privateMySQL) start() {
@@ -83,5 +80,5 @@ func (m *privateMySQL) start() {
 
 // stop kills the server, so that start has to recover from its redo log.
 func (m *privateMySQL) stop() {
-	m.process.kill()
+	m.process.Kill()
 }

@@ -1,70 +1,50 @@
 package faulttest
 
 import (
-	"os"
 	"os/exec"
-	"path/filepath"
 	"regexp"
-	"sync"
 	"syscall"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"leselicht/server/dev/harness"
 )
 
 // process is a child process that is killed when its test ends.
 type process struct {
-	t           *testing.T
-	command     *exec.Cmd
-	logPath     string
-	waitForExit func() error
+	*harness.Process
+	t *testing.T
 }
 
 func startProcess(t *testing.T, command *exec.Cmd) *process {
 	t.Helper()
-	log, err := os.Create(filepath.Join(t.TempDir(), "output.log"))
+	started, err := harness.StartProcess(command)
 	require.NoError(t, err)
-	defer log.Close()
-	command.Stdout, command.Stderr = log, log
-	require.NoError(t, command.Start())
-
-	p := &process{t: t, command: command, logPath: log.Name(), waitForExit: sync.OnceValue(command.Wait)}
 	t.Cleanup(func() {
-		p.kill()
+		started.Kill()
 		if t.Failed() {
-			t.Logf("output of %v:\n%s", command.Args, p.readLog())
+			t.Logf("output of %v:\n%s", command.Args, started.ReadOutput())
 		}
 	})
-	return p
-}
-
-// kill sends SIGKILL and waits. The process may have exited already.
-func (p *process) kill() {
-	_ = p.command.Process.Kill()
-	_ = p.waitForExit()
+	return &process{Process: started, t: t}
 }
 
 func (p *process) sendTermination() {
-	require.NoError(p.t, p.command.Process.Signal(syscall.SIGTERM))
+	require.NoError(p.t, p.Command.Process.Signal(syscall.SIGTERM))
 }
 
 // stop ends the process gracefully.
 func (p *process) stop() {
 	p.sendTermination()
-	require.NoError(p.t, p.waitForExit())
-}
-
-func (p *process) readLog() string {
-	content, err := os.ReadFile(p.logPath)
-	assert.NoError(p.t, err)
-	return string(content)
+	require.NoError(p.t, p.WaitForExit())
 }
 
 // waitForLog returns the submatches of the first output that matches pattern.
 func (p *process) waitForLog(pattern string) []string {
 	p.t.Helper()
 	compiled := regexp.MustCompile(pattern)
-	waitUntil(p.t, func(c *assert.CollectT) { assert.Regexp(c, compiled, p.readLog()) })
-	return compiled.FindStringSubmatch(p.readLog())
+	waitUntil(p.t, func(c *assert.CollectT) { assert.Regexp(c, compiled, p.ReadOutput()) })
+	return compiled.FindStringSubmatch(p.ReadOutput())
 }

@@ -31,7 +31,7 @@ func TestSessionOutlivesTheReplicaThatIssuedIt(t *testing.T) {
 	first, second := d.startTwoReplicas()
 	token := d.logIn(first)
 
-	first.kill()
+	first.Kill()
 
 	writes["renewal"].assertAppliedOnce(t, d, second.sendRequest(d.newRenewalRequest(token)))
 }

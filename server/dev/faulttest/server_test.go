@@ -1,72 +1,42 @@
 package faulttest
 
 import (
-	"bytes"
 	"encoding/json"
 	"fmt"
-	"io"
 	"net/http"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"leselicht/server/dev/harness"
 	"leselicht/server/internal/httpapi/api"
 )
-
-// appClient has the app's timeout, so a late reply is an error.
-var appClient = &http.Client{Timeout: 15 * time.Second}
 
 // server is a running `leselicht serve`.
 type server struct {
 	*process
-	url string
-}
-
-type request struct {
-	method string
-	path   string
-	token  string
-	body   []byte
-}
-
-// response has status 0 and the error as its body if no complete reply arrived.
-type response struct {
-	status int
-	body   []byte
+	client *harness.Client
 }
 
 func connectToServer(p *process) *server {
 	p.t.Helper()
-	return &server{process: p, url: "http://" + p.waitForLog(`"msg":"listening".*"address":"([^"]+)"`)[1]}
+	return &server{process: p, client: harness.NewClient(p.waitForLog(`"msg":"listening".*"address":"([^"]+)"`)[1])}
 }
 
-func newGetRequest(path, token string) request {
-	return request{method: http.MethodGet, path: path, token: token}
+func (d *deployment) newLoginRequest() harness.Request {
+	return harness.NewPostRequest("/auth/login", "", api.Credentials{CardNumber: d.member.CardNumber, Password: d.member.Password})
 }
 
-func newPostRequest[Body any](path, token string, body Body) request {
-	encoded, err := json.Marshal(body)
-	if err != nil {
-		panic(err)
-	}
-	return request{method: http.MethodPost, path: path, token: token, body: encoded}
-}
-
-func (d *deployment) newLoginRequest() request {
-	return newPostRequest("/auth/login", "", api.Credentials{CardNumber: d.member.CardNumber, Password: d.member.Password})
-}
-
-func (d *deployment) newRenewalRequest(token string) request {
+func (d *deployment) newRenewalRequest(token string) harness.Request {
 	id := d.loan.ID.String()
-	return newPostRequest("/account/renew", token, api.RenewalRequest{
+	return harness.NewPostRequest("/account/renew", token, api.RenewalRequest{
 		LoanIds:       []string{id},
 		ExpectedLoans: &[]api.ExpectedLoan{{ID: id, RenewalsUsed: 0, RenewalFee: "0.00"}},
 	})
 }
 
-func (d *deployment) newReservationRequest(token string) request {
-	return newPostRequest("/account/reservations", token, api.ReservationRequest{
+func (d *deployment) newReservationRequest(token string) harness.Request {
+	return harness.NewPostRequest("/account/reservations", token, api.ReservationRequest{
 		TitleID: d.reservableTitleID.String(), Branch: "ZB", ExpectedFee: new("1.00"),
 	})
 }
@@ -77,49 +47,32 @@ func (d *deployment) logIn(s *server) string {
 	return decodeBody[api.Session](d.t, s.sendRequest(d.newLoginRequest())).SessionToken
 }
 
-func (s *server) sendRequest(call request) response {
-	reply, err := s.exchange(call)
+// sendRequest returns status 0 and the error as the body if no complete reply arrives.
+func (s *server) sendRequest(call harness.Request) harness.Response {
+	reply, err := s.client.SendRequest(s.t.Context(), call)
 	if err != nil {
-		return response{body: []byte(err.Error())}
+		return harness.Response{Body: []byte(err.Error())}
 	}
 	return reply
 }
 
 // startRequest sends a request in the background.
-func (s *server) startRequest(call request) <-chan response {
-	replies := make(chan response, 1)
+func (s *server) startRequest(call harness.Request) <-chan harness.Response {
+	replies := make(chan harness.Response, 1)
 	go func() { replies <- s.sendRequest(call) }()
 	return replies
 }
 
-func (s *server) exchange(call request) (response, error) {
-	httpRequest, err := http.NewRequest(call.method, s.url+call.path, bytes.NewReader(call.body))
-	if err != nil {
-		return response{}, err
-	}
-	httpRequest.Header.Set("Content-Type", "application/json")
-	if call.token != "" {
-		httpRequest.Header.Set("Authorization", "Bearer "+call.token)
-	}
-	httpResponse, err := appClient.Do(httpRequest)
-	if err != nil {
-		return response{}, err
-	}
-	defer httpResponse.Body.Close()
-	body, err := io.ReadAll(httpResponse.Body)
-	return response{status: httpResponse.StatusCode, body: body}, err
-}
-
 // decodeBody requires status 200.
-func decodeBody[Body any](t require.TestingT, reply response) Body {
-	require.Equal(t, http.StatusOK, reply.status, "body: %s", reply.body)
+func decodeBody[Body any](t require.TestingT, reply harness.Response) Body {
+	require.Equal(t, http.StatusOK, reply.Status, "body: %s", reply.Body)
 	var body Body
-	require.NoError(t, json.Unmarshal(reply.body, &body))
+	require.NoError(t, json.Unmarshal(reply.Body, &body))
 	return body
 }
 
 func (s *server) getSearchPage(t require.TestingT, query string, page int) api.SearchPage {
-	return decodeBody[api.SearchPage](t, s.sendRequest(newGetRequest(fmt.Sprintf("/catalog/search?q=%s&page=%d", query, page), "")))
+	return decodeBody[api.SearchPage](t, s.sendRequest(harness.NewGetRequest(fmt.Sprintf("/catalog/search?q=%s&page=%d", query, page), "")))
 }
 
 // listTitleIDs returns the hits of all pages, in order.
@@ -141,18 +94,18 @@ func (s *server) waitForTitleCount(query string, expected int) {
 }
 
 // waitForSuccess repeats a request until it is answered with 200.
-func (s *server) waitForSuccess(call request) {
+func (s *server) waitForSuccess(call harness.Request) {
 	s.t.Helper()
 	waitUntil(s.t, func(c *assert.CollectT) {
 		actual := s.sendRequest(call)
-		assert.Equal(c, http.StatusOK, actual.status, "%s: %s", call.path, actual.body)
+		assert.Equal(c, http.StatusOK, actual.Status, "%s: %s", call.Path, actual.Body)
 	})
 }
 
 // assertUnavailable checks for a 503 with the server's own error JSON.
-func assertUnavailable(t assert.TestingT, call request, actual response) {
+func assertUnavailable(t assert.TestingT, call harness.Request, actual harness.Response) {
 	var body api.Error
-	assert.Equal(t, http.StatusServiceUnavailable, actual.status, "%s %s: %s", call.method, call.path, actual.body)
-	assert.NoError(t, json.Unmarshal(actual.body, &body))
+	assert.Equal(t, http.StatusServiceUnavailable, actual.Status, "%s %s: %s", call.Method, call.Path, actual.Body)
+	assert.NoError(t, json.Unmarshal(actual.Body, &body))
 	assert.NotEmpty(t, body.Message)
 }
