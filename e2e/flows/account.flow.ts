@@ -19,6 +19,7 @@ const { openApp, getStack } = setUpFlows();
 
 const ANNA: Login = { cardNumber: 'A0048213', password: 'lindenau' };
 const JONAS: Login = { cardNumber: 'K0048214', password: 'lindenau' };
+const MIA: Login = { cardNumber: 'K0048215', password: 'lindenau' };
 const NELE: Login = { cardNumber: 'A0060001', password: 'lindenau' };
 
 /** Reads the member's account from the server, independently of the app under test. */
@@ -144,4 +145,20 @@ test('one confirmation renews loans of two cards', async (context) => {
   await waitForText(page, '2 Medien verlängert');
   await assertRenewed(page, ANNA, 'Die stille Zeugin', 2);
   await assertRenewed(page, JONAS, 'Gleis an Gleis', 1);
+});
+
+test('the account is shown as empty once the last loans are returned at the desk', async (context) => {
+  const page = await openApp(context);
+  await addCards(page, MIA);
+  await getByName(page, 'tab', 'Ausleihen 2').waitFor();
+  await fetch(`${getStack().kohaUrl}/_control/check-in`, {
+    method: 'POST',
+    body: JSON.stringify({ cardNumber: MIA.cardNumber }),
+  });
+
+  await page.reload();
+  await openTab(page, 'Konto');
+
+  await waitForText(page, 'Keine Ausleihen');
+  assert.equal(await page.getByText('nicht vollständig geladen').count(), 0);
 });

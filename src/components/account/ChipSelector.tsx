@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { useWindowDimensions, View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Chip, ChipRow } from '../actions/Chip';
 
@@ -17,14 +18,18 @@ interface ChipSelectorProps {
 export function ChipSelector({ options, selectedId, onSelect, children }: ChipSelectorProps) {
   const rowRef = useRef<ScrollView>(null);
   const { width: windowWidth } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
   const [centers, setCenters] = useState<Partial<Record<string, number>>>({});
   const selectedCenter = selectedId === undefined ? undefined : centers[selectedId];
 
   useEffect(() => {
     if (selectedCenter !== undefined) {
-      rowRef.current?.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
+      rowRef.current?.scrollTo({
+        x: Math.max(0, selectedCenter - windowWidth / 2),
+        animated: !isMotionReduced,
+      });
     }
-  }, [selectedCenter, windowWidth]);
+  }, [selectedCenter, windowWidth, isMotionReduced]);
 
   return (
     <ChipRow ref={rowRef}>

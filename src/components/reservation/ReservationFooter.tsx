@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { isRefusal } from '../../core/api/apiError';
 import type { FeeQuote } from '../../core/api/generated/types.gen';
 import { useIsOnline } from '../../core/device/DeviceContext';
 import { parseCents } from '../../core/format/money';
@@ -32,7 +33,10 @@ export function ReservationFooter({ form }: { form: ReservationForm }) {
           message="Bitte bestätigen Sie erneut."
         />
       ) : (
-        <ErrorBanner title="Vorbestellung nicht möglich" error={error} />
+        <ErrorBanner
+          title={isRefusal(error) ? 'Vorbestellung nicht möglich' : 'Vorbestellung nicht bestätigt'}
+          error={error}
+        />
       )}
       <FeeStatus form={form} />
       <Button

@@ -47,3 +47,9 @@ export type ServerProblem = Extract<ApiProblem, { kind: 'server' }>;
 export function getServerProblem(error: unknown): ServerProblem | null {
   return error instanceof ApiError && error.problem.kind === 'server' ? error.problem : null;
 }
+
+/** True if the server declined the request. After any other failure a write may have been applied. */
+export function isRefusal(error: unknown): boolean {
+  const problem = getServerProblem(error);
+  return problem !== null && problem.status < 500;
+}

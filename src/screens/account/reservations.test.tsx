@@ -99,6 +99,16 @@ describe('reservation sheet', () => {
     expect(await screen.findByText('Zu viele Vorbestellungen.')).toBeOnTheScreen();
   });
 
+  test('does not call a reservation refused when its reply is missing', async () => {
+    const environment = await createTestEnvironment();
+    environment.api.fail('placeReservation', 'disconnect');
+    await openSheet(environment, 'anna');
+
+    await confirmReservation();
+
+    expect(await screen.findByText('Vorbestellung nicht bestätigt')).toBeOnTheScreen();
+  });
+
   test('preselects the last pickup branch after a restart', async () => {
     const environment = await createTestEnvironment();
     await openSheet(environment, 'anna');

@@ -10,7 +10,7 @@ import { logError } from '../../../core/logError';
 import { isLockEnabled } from '../domain/account';
 import type { AccountStore } from '../infrastructure/accountStore';
 
-export const LOCK_TIMEOUT_MS = 60_000;
+const LOCK_TIMEOUT_MS = 60_000;
 
 interface LockDependencies {
   device: Pick<DeviceServices, 'appState' | 'authenticator' | 'clock' | 'screenPrivacy'>;

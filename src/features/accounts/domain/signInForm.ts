@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_NICKNAME_LENGTH = 30;
+const MAX_NICKNAME_LENGTH = 30;
 const MAX_PASSWORD_LENGTH = 256;
 
 /** Spaces from a number printed in groups, and invisible characters that come with pasted text. */

@@ -12,7 +12,7 @@ import {
 } from '../domain/renewal';
 
 /** The ILS renews one loan at a time, so a larger request could exceed the request timeout. */
-export const RENEWAL_BATCH_SIZE = 10;
+const RENEWAL_BATCH_SIZE = 10;
 
 async function renewAccountLoans(
   { api, sessions, sync }: AccountServices,

@@ -3,6 +3,7 @@ import type { DialogProps } from '../../../components/account/useDialog';
 import { Banner } from '../../../components/feedback/Banner';
 import { showToast } from '../../../components/feedback/toast';
 import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog';
+import { isRefusal } from '../../../core/api/apiError';
 import { formatMoney } from '../../../core/format/money';
 import { useAsyncAction } from '../../../core/useAsyncAction';
 import { useAccountServices } from '../../../features/accounts/application/AccountsContext';
@@ -46,7 +47,12 @@ export function CancelDialog({
           }
         />
       )}
-      <ErrorBanner title="Stornieren nicht möglich" error={cancellation.error} />
+      <ErrorBanner
+        title={
+          isRefusal(cancellation.error) ? 'Stornieren nicht möglich' : 'Stornierung nicht bestätigt'
+        }
+        error={cancellation.error}
+      />
     </ConfirmDialog>
   );
 }
