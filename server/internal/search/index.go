@@ -18,8 +18,8 @@ import (
 const (
 	pollInterval  = 500 * time.Millisecond
 	retryInterval = 3 * time.Second
-	// changeBatchSize bounds the memory that indexing takes.
-	changeBatchSize = 1500
+	// changePageSize bounds the memory that indexing takes.
+	changePageSize = 2 * batchSize
 )
 
 // Index is a search index on local disk that follows the catalog mirror. Queries see only states
@@ -134,7 +134,7 @@ func (i *Index) checkContent(mirror domain.MirrorState) error {
 
 func (i *Index) applyPendingChanges(ctx context.Context) error {
 	for {
-		changes, err := i.catalog.ListChanges(ctx, i.store.checkpoint.Revision, changeBatchSize)
+		changes, err := i.catalog.ListChanges(ctx, i.store.checkpoint.Revision, changePageSize)
 		if err != nil {
 			return fmt.Errorf("list changes after revision %d: %w", i.store.checkpoint.Revision, err)
 		}
@@ -145,7 +145,7 @@ func (i *Index) applyPendingChanges(ctx context.Context) error {
 			// Reopening returns to the last state on disk and verifies it.
 			return errors.Join(err, i.closeStore())
 		}
-		if len(changes) < changeBatchSize {
+		if len(changes) < changePageSize {
 			return nil
 		}
 	}

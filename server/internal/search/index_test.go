@@ -52,7 +52,7 @@ func newCatalog(titleCount int, title string) *memorycatalog.Catalog {
 
 // interruptFirstBuild returns a fixture whose first build failed after one of two batches.
 func interruptFirstBuild(t *testing.T) *fixture {
-	f := newFixture(t, newCatalog(changeBatchSize+1, "Momo"))
+	f := newFixture(t, newCatalog(changePageSize+1, "Momo"))
 	f.openIndex(&observedCatalog{Catalog: f.catalog, failingCall: 2})
 	require.ErrorIs(t, f.index.CatchUp(t.Context()), errDatabaseDown)
 	return f
@@ -74,8 +74,8 @@ func TestInterruptedBuildResumesAfterRestart(t *testing.T) {
 	catalog := &observedCatalog{Catalog: f.catalog}
 	f.openIndex(catalog)
 	f.catchUp()
-	assert.Equal(t, []int64{changeBatchSize}, catalog.afterRevisions)
-	assert.Equal(t, changeBatchSize+1, f.search(newRequest("Momo")).TotalCount)
+	assert.Equal(t, []int64{changePageSize}, catalog.afterRevisions)
+	assert.Equal(t, changePageSize+1, f.search(newRequest("Momo")).TotalCount)
 }
 
 func TestIndexReplacesChangedTitle(t *testing.T) {
@@ -188,8 +188,9 @@ func TestIndexAheadOfRestoredDatabaseIsRebuilt(t *testing.T) {
 
 func TestIndexOfAnotherVersionIsRebuilt(t *testing.T) {
 	f := indexTitles(t, domain.Title{Title: "Momo"})
-	f.index.store.checkpoint.IndexVersion = indexVersion + 1
-	require.NoError(t, f.index.store.applyChanges(nil))
+	newer := f.index.store.checkpoint
+	newer.IndexVersion++
+	require.NoError(t, f.index.store.saveCheckpoint(newer))
 	catalog := &observedCatalog{Catalog: f.catalog}
 	f.openIndex(catalog)
 	f.catchUp()

@@ -128,6 +128,10 @@ func TestSearchMatchesStartAndEndOfCompoundButNotItsMiddle(t *testing.T) {
 	assert.ElementsMatch(t, []string{"1", "2", "3", "4"}, f.findIDs("Krimi"))
 }
 
+func TestSearchMatchesCompoundHeadThatStartsWithVowel(t *testing.T) {
+	assertEachFinds(t, domain.Title{Title: "Ostseeurlaub"}, "Urlaub")
+}
+
 func TestSearchDoesNotSplitCompoundInsideSyllable(t *testing.T) {
 	f := indexTitles(t, domain.Title{Title: "Der Landkreis"}, domain.Title{Title: "Die Weltreise"})
 	assert.Equal(t, []string{"2"}, f.findIDs("Reise"))

@@ -5,20 +5,26 @@ import (
 	"errors"
 	"fmt"
 	"os"
+	"slices"
 
 	"github.com/blevesearch/bleve/v2"
 	"github.com/blevesearch/bleve/v2/index/scorch"
+	"golang.org/x/sync/errgroup"
 
 	"leselicht/server/internal/domain"
 )
 
 // indexVersion must be incremented whenever a record would yield other terms or attributes.
 // An index of another version is rebuilt.
-const indexVersion = 2
+const indexVersion = 3
 
-const checkpointKey = "checkpoint"
+const (
+	checkpointKey = "checkpoint"
+	// batchSize is the number of titles in a new segment.
+	batchSize = 1200
+)
 
-// checkpoint says what an index contains. It is written atomically with the documents.
+// checkpoint says which mirror an index follows, and up to which revision it is complete.
 type checkpoint struct {
 	IndexVersion int    `json:"indexVersion"`
 	MirrorID     string `json:"mirrorId"`
@@ -40,7 +46,7 @@ func getScorchConfig() map[string]any {
 			// Every segment adds to the time of every query, so merge earlier than by default.
 			"MaxSegmentsPerTier": 2,
 			"TierGrowth":         8,
-			"FloorSegmentSize":   changeBatchSize,
+			"FloorSegmentSize":   batchSize,
 			// Large segments are left alone, which bounds the time and memory of a merge.
 			"MaxSegmentSize": 120_000,
 		},
@@ -56,8 +62,8 @@ func createStore(directory, mirrorID string) (*store, error) {
 	if err != nil {
 		return nil, fmt.Errorf("create search index in %s: %w", directory, err)
 	}
-	created := &store{directory, index, checkpoint{IndexVersion: indexVersion, MirrorID: mirrorID}}
-	if err := created.applyChanges(nil); err != nil {
+	created := &store{directory: directory, index: index}
+	if err := created.saveCheckpoint(checkpoint{IndexVersion: indexVersion, MirrorID: mirrorID}); err != nil {
 		return nil, errors.Join(err, index.Close())
 	}
 	return created, nil
@@ -105,27 +111,46 @@ func (s *store) checkOrigin(mirror domain.MirrorState) error {
 	}
 }
 
-// applyChanges returns once changes and the advanced checkpoint are on disk.
+// applyChanges returns once changes are on disk. The checkpoint advances after them, so a kill in
+// between only repeats them. Bleve builds a segment on one core, so batches are written in parallel,
+// which is safe because changes has each title once.
 func (s *store) applyChanges(changes []domain.CatalogChange) error {
-	batch := s.index.NewBatch()
+	var writers errgroup.Group
+	for batch := range slices.Chunk(changes, batchSize) {
+		writers.Go(func() error { return s.writeBatch(batch) })
+	}
+	if err := writers.Wait(); err != nil {
+		return err
+	}
 	advanced := s.checkpoint
+	advanced.Revision = changes[len(changes)-1].Revision
+	return s.saveCheckpoint(advanced)
+}
+
+func (s *store) writeBatch(changes []domain.CatalogChange) error {
+	batch := s.index.NewBatch()
 	for _, change := range changes {
 		if change.Record == nil {
 			batch.Delete(change.TitleID)
 		} else if err := batch.IndexAdvanced(buildDocument(*change.Record)); err != nil {
 			return fmt.Errorf("index title %q: %w", change.TitleID, err)
 		}
-		advanced.Revision = change.Revision
 	}
-	encoded, err := json.Marshal(advanced)
-	if err != nil {
-		return fmt.Errorf("encode checkpoint: %w", err)
-	}
-	batch.SetInternal([]byte(checkpointKey), encoded)
 	if err := s.index.Batch(batch); err != nil {
 		return fmt.Errorf("write search index in %s: %w", s.directory, err)
 	}
-	s.checkpoint = advanced
+	return nil
+}
+
+func (s *store) saveCheckpoint(value checkpoint) error {
+	encoded, err := json.Marshal(value)
+	if err != nil {
+		return fmt.Errorf("encode checkpoint: %w", err)
+	}
+	if err := s.index.SetInternal([]byte(checkpointKey), encoded); err != nil {
+		return fmt.Errorf("write checkpoint in %s: %w", s.directory, err)
+	}
+	s.checkpoint = value
 	return nil
 }
 
