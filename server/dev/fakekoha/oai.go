@@ -28,8 +28,8 @@ func (k *Koha) handleOAI(request *request) reply {
 			"<metadataFormat><metadataPrefix>marcxml</metadataPrefix></metadataFormat></ListMetadataFormats>")
 	case "GetRecord":
 		return k.getOAIRecord(request)
-	case "ListRecords":
-		return k.listOAIRecords(request)
+	case "ListRecords", "ListIdentifiers":
+		return k.listOAIRecords(request, verb)
 	default:
 		return k.newOAIErrorReply(request, "badVerb", fmt.Sprintf("Unknown verb '%s'", verb))
 	}
@@ -51,23 +51,34 @@ func (k *Koha) getOAIRecord(request *request) reply {
 	if !exists {
 		return k.newOAIErrorReply(request, "idDoesNotExist", "There is no biblio record with this identifier")
 	}
+	if title.BreaksOAI {
+		return newHTMLReply(http.StatusInternalServerError)
+	}
 	var record bytes.Buffer
 	k.writeOAIRecord(&record, title)
 	return k.newOAIReply(request, "<GetRecord>"+record.String()+"</GetRecord>")
 }
 
-func (k *Koha) writeOAIRecord(output *bytes.Buffer, title *Title) {
-	header := fmt.Sprintf("<identifier>%s:%d</identifier><datestamp>%s</datestamp>",
-		oaiArchiveID, title.ID, k.getDatestamp(title).UTC().Format(oaiTimestampLayout))
+func (k *Koha) formatOAIHeader(title *Title) string {
+	var status string
 	if k.isReportedAsDeleted(title) {
-		fmt.Fprintf(output, "<record><header status='deleted'>%s</header></record>", header)
+		status = " status='deleted'"
+	}
+	return fmt.Sprintf("<header%s><identifier>%s:%d</identifier><datestamp>%s</datestamp></header>",
+		status, oaiArchiveID, title.ID, k.getDatestamp(title).UTC().Format(oaiTimestampLayout))
+}
+
+func (k *Koha) writeOAIRecord(output *bytes.Buffer, title *Title) {
+	header := k.formatOAIHeader(title)
+	if k.isReportedAsDeleted(title) {
+		fmt.Fprintf(output, "<record>%s</record>", header)
 		return
 	}
 	var items []*Copy
 	if !k.preferences.OAIWithoutItems {
 		items = filterRows(title.copies, isVisible)
 	}
-	fmt.Fprintf(output, "<record><header>%s</header><metadata>", header)
+	fmt.Fprintf(output, "<record>%s<metadata>", header)
 	writeMARCXML(output, title, items)
 	output.WriteString("</metadata></record>")
 }

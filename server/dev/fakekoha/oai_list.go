@@ -64,7 +64,7 @@ func parseOAIBound(text, timeOfDay string) (time.Time, error) {
 	return time.Parse(oaiTimestampLayout, text)
 }
 
-func (k *Koha) listOAIRecords(request *request) reply {
+func (k *Koha) listOAIRecords(request *request, verb string) reply {
 	cursor, isWellFormed := parseOAICursor(request)
 	if !isWellFormed {
 		return newHTMLReply(http.StatusInternalServerError)
@@ -87,7 +87,14 @@ func (k *Koha) listOAIRecords(request *request) reply {
 	page := titles[:min(len(titles), pageSize)]
 	var content bytes.Buffer
 	for _, title := range page {
-		k.writeOAIRecord(&content, title)
+		switch {
+		case verb == "ListIdentifiers":
+			content.WriteString(k.formatOAIHeader(title))
+		case title.BreaksOAI:
+			return newHTMLReply(http.StatusInternalServerError)
+		default:
+			k.writeOAIRecord(&content, title)
+		}
 	}
 	if len(titles) > pageSize {
 		cursor.offset += pageSize
@@ -95,7 +102,7 @@ func (k *Koha) listOAIRecords(request *request) reply {
 		_, cursor.isInDeleted = k.deletedTitles.find(cursor.nextID)
 		fmt.Fprintf(&content, "<resumptionToken cursor='%d'>%s</resumptionToken>", cursor.offset, escapeXML(cursor.String()))
 	}
-	result := k.newOAIReply(request, "<ListRecords>"+content.String()+"</ListRecords>")
+	result := k.newOAIReply(request, "<"+verb+">"+content.String()+"</"+verb+">")
 	result.rowCount = len(page)
 	return result
 }

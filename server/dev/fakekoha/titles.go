@@ -25,6 +25,8 @@ type Title struct {
 	Fields     []Field
 	// Cover returns the local cover as a PNG; nil means no cover.
 	Cover func() []byte
+	// BreaksOAI makes every OAI-PMH reply with this record HTTP 500, as a control character in a copy's note does.
+	BreaksOAI bool
 
 	changedAt       time.Time
 	copiesChangedAt time.Time
@@ -118,6 +120,12 @@ func (k *Koha) UpdateCopy(id ID, update func(*Copy)) {
 func (k *Koha) SetCopyHidden(id ID, hidden bool) {
 	defer k.lock()()
 	k.copies.mustFind(id).Hidden = hidden
+}
+
+// CancelTransfer cancels a copy's transfer, which moves no timestamp.
+func (k *Koha) CancelTransfer(id ID) {
+	defer k.lock()()
+	k.copies.mustFind(id).TransferTo = ""
 }
 
 // DeleteCopy deletes a copy. Only OAI-PMH reports the change.

@@ -147,3 +147,32 @@ func (f *fixture) listResumptionTokens() []string {
 	}
 	return tokens
 }
+
+// interceptedSource fails a page if onPage does.
+type interceptedSource struct {
+	domain.CatalogSource
+	onPage func(domain.HarvestRequest) error
+}
+
+func (s interceptedSource) HarvestPage(ctx context.Context, request domain.HarvestRequest) (domain.HarvestPage, error) {
+	if err := s.onPage(request); err != nil {
+		return domain.HarvestPage{}, err
+	}
+	return s.CatalogSource.HarvestPage(ctx, request)
+}
+
+func (f *fixture) interceptPages(onPage func(domain.HarvestRequest) error) {
+	f.syncer.Source = interceptedSource{CatalogSource: f.syncer.Source, onPage: onPage}
+}
+
+// expireNextCursor stands in for a repository whose tokens expire. Koha's own never do.
+func (f *fixture) expireNextCursor() {
+	hasExpired := false
+	f.interceptPages(func(request domain.HarvestRequest) error {
+		if request.Cursor == "" || hasExpired {
+			return nil
+		}
+		hasExpired = true
+		return domain.ErrCursorExpired
+	})
+}

@@ -10,8 +10,6 @@ import (
 )
 
 const (
-	// refreshInterval is how long a full harvest runs between two refreshes.
-	refreshInterval = 30 * time.Second
 	// The weekly full harvest starts at a time when the ILS is idle.
 	fullHarvestWeekday = time.Sunday
 	fullHarvestHour    = 1
@@ -25,41 +23,18 @@ const (
 // ErrMassDeletion means that a full harvest lacked so many titles that they were kept.
 var ErrMassDeletion = errors.New("full harvest is suspiciously incomplete")
 
+// startFullHarvest drops the backlog, whose changes the harvest includes.
 func (r *run) startFullHarvest(ctx context.Context) error {
 	generation, err := r.Mirror.StartGeneration(ctx)
 	if err != nil {
 		return err
 	}
 	r.Logger.Info("full harvest started")
-	r.state.FullHarvest = &domain.FullHarvest{Generation: generation}
+	r.state.FullHarvest, r.state.BacklogCursors = &domain.FullHarvest{Generation: generation}, nil
 	return r.saveState(ctx)
 }
 
-// continueFullHarvest saves its cursor after each page, so that a later run resumes there.
-func (r *run) continueFullHarvest(ctx context.Context) error {
-	lookups := newTransferLookups()
-	nextRefreshAt := r.Now().Add(refreshInterval)
-	for {
-		isComplete, err := r.harvestNextPage(ctx, lookups)
-		if err != nil {
-			return fmt.Errorf("full harvest: %w", err)
-		}
-		if isComplete {
-			return r.finishFullHarvest(ctx)
-		}
-		if err := r.saveState(ctx); err != nil {
-			return err
-		}
-		if r.isDue(nextRefreshAt) {
-			if err := r.refreshMirror(ctx); err != nil {
-				return err
-			}
-			nextRefreshAt = r.Now().Add(refreshInterval)
-		}
-	}
-}
-
-func (r *run) harvestNextPage(ctx context.Context, lookups *transferLookups) (isComplete bool, err error) {
+func (r *run) harvestCatalogPage(ctx context.Context, lookups *transferLookups) error {
 	harvest := r.state.FullHarvest
 	requestedAt := r.Now()
 	page, err := r.harvestPage(ctx, domain.HarvestRequest{Cursor: harvest.Cursor}, lookups)
@@ -67,23 +42,16 @@ func (r *run) harvestNextPage(ctx context.Context, lookups *transferLookups) (is
 		harvest.Cursor = ""
 	}
 	if err != nil {
-		return false, err
+		return fmt.Errorf("full harvest: %w", err)
 	}
 	if r.state.Checkpoint.IsZero() {
 		r.state.Checkpoint, r.state.RefreshedAt = page.ILSTime, requestedAt
 	}
-	if r.options.OnProgress != nil {
-		r.options.OnProgress(r.summary)
-	}
 	if page.NextCursor == "" {
-		return true, nil
+		return r.finishFullHarvest(ctx)
 	}
 	harvest.Cursor = page.NextCursor
-	// An earlier failure is over once the harvest advances, although this run may last for an hour.
-	if !r.state.FailingSince.IsZero() {
-		r.recordSuccess(ctx)
-	}
-	return false, nil
+	return nil
 }
 
 // finishFullHarvest deletes the titles that the harvest did not list, unless they are suspiciously many.

@@ -46,6 +46,36 @@ func TestFullHarvestResumesAtTheInterruptedPage(t *testing.T) {
 	assert.Len(t, f.listTitleIDs(), 5)
 }
 
+func TestFullHarvestStartsOverAfterItsCursorExpires(t *testing.T) {
+	f := newFixture(t)
+	f.addCopies(5)
+	f.expireNextCursor()
+	require.ErrorIs(t, f.runScheduled(), domain.ErrCursorExpired)
+	f.koha.ResetCalls()
+
+	f.mustRunScheduled()
+
+	assert.Empty(t, f.listResumptionTokens()[0])
+	assert.Len(t, f.listTitleIDs(), 5)
+}
+
+func TestTitleDeletedDuringAFullHarvestHidesNoOtherTitle(t *testing.T) {
+	f := newFixture(t)
+	firstCopy := f.addCopies(5)[0]
+	isDeleted := false
+	f.slowDownResumedPages(func() error {
+		if !isDeleted {
+			isDeleted = true
+			f.koha.DeleteTitle(firstCopy.TitleID)
+		}
+		return nil
+	})
+
+	f.mustRunScheduled()
+
+	assert.Equal(t, []string{"2", "3", "4", "5"}, f.listTitleIDs())
+}
+
 func TestFailedFullHarvestKeepsTheCatalog(t *testing.T) {
 	for _, kind := range []fakekoha.FaultKind{fakekoha.FaultDown, fakekoha.FaultHTML, fakekoha.FaultStatus, fakekoha.FaultTruncated} {
 		t.Run(string(kind), func(t *testing.T) {

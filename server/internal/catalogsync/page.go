@@ -62,9 +62,7 @@ func (r *run) saveRecords(ctx context.Context, records []domain.CatalogRecord, l
 		return nil
 	}
 	for index, record := range records {
-		if err := r.updateTransfers(ctx, record, lookups); err != nil {
-			return err
-		}
+		r.updateTransfers(ctx, record, lookups)
 		records[index].Copies = r.applyAllocations(record)
 	}
 	result, err := r.Mirror.SaveRecords(ctx, records)

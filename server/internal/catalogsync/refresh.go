@@ -11,6 +11,8 @@ import (
 )
 
 const (
+	// refreshInterval is how long pages are read between two refreshes.
+	refreshInterval = 30 * time.Second
 	// checkpointOverlap covers a change that the ILS commits some time after its timestamp.
 	checkpointOverlap = 30 * time.Second
 	mirrorBatchSize   = 500
@@ -26,7 +28,9 @@ func (r *run) refreshMirror(ctx context.Context) error {
 	r.reservedCopies = reservedCopies
 	currentTitleIDs := slices.Sorted(maps.Keys(reservedCopies))
 	// The titles are saved before the mirror changes, so that their allocations are undone even after a crash.
-	r.state.ReservedTitleIDs = slices.Compact(slices.Sorted(slices.Values(append(r.state.ReservedTitleIDs, currentTitleIDs...))))
+	affectedTitleIDs := slices.Concat(r.state.ReservedTitleIDs, currentTitleIDs, r.recheckTransfers(ctx))
+	slices.Sort(affectedTitleIDs)
+	r.state.ReservedTitleIDs = slices.Compact(affectedTitleIDs)
 	if err := r.saveState(ctx); err != nil {
 		return err
 	}
@@ -39,18 +43,22 @@ func (r *run) refreshMirror(ctx context.Context) error {
 		if err := r.harvestChanges(ctx); err != nil {
 			return fmt.Errorf("harvest changes: %w", err)
 		}
-		r.state.RefreshedAt = startedAt
+		if len(r.state.BacklogCursors) == 0 {
+			r.state.RefreshedAt = startedAt
+		}
 	}
 	return r.saveState(ctx)
 }
 
-// harvestChanges moves the checkpoint only after the last page, because pages are not in time order.
+// harvestChanges leaves the pages that it cannot read within refreshInterval to the backlog.
+// It moves the checkpoint only at its end, because pages are not in time order.
 func (r *run) harvestChanges(ctx context.Context) error {
 	request := domain.HarvestRequest{ChangedSince: r.state.Checkpoint.Add(-checkpointOverlap)}
-	lookups := newTransferLookups()
+	deadline := r.Now().Add(refreshInterval)
+	var lookups transferLookups
 	var nextCheckpoint time.Time
 	for {
-		page, err := r.harvestPage(ctx, request, lookups)
+		page, err := r.harvestPage(ctx, request, &lookups)
 		if err != nil {
 			return err
 		}
@@ -58,11 +66,16 @@ func (r *run) harvestChanges(ctx context.Context) error {
 			nextCheckpoint = page.ILSTime
 		}
 		if page.NextCursor == "" {
-			r.state.Checkpoint = nextCheckpoint
-			return nil
+			break
+		}
+		if r.isDue(deadline) {
+			r.state.BacklogCursors = append(r.state.BacklogCursors, page.NextCursor)
+			break
 		}
 		request.Cursor = page.NextCursor
 	}
+	r.state.Checkpoint = nextCheckpoint
+	return nil
 }
 
 func (r *run) updateAllocations(ctx context.Context, titleIDs []string) error {

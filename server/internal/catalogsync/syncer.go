@@ -1,7 +1,7 @@
 // Package catalogsync keeps the catalog mirror and the branch list in step with the ILS.
 //
 // All work runs in sequence under one lock, so an older reading never overwrites a newer one.
-// A full harvest pauses regularly for a refresh, which reads the changes and the hold shelf.
+// A full harvest, and a backlog of changes, pauses regularly for a refresh, which reads the changes and the hold shelf.
 package catalogsync
 
 import (
@@ -52,7 +52,7 @@ type Options struct {
 	Full bool
 	// AllowMassDeletion accepts a full harvest that lacks much of the mirror.
 	AllowMassDeletion bool
-	// OnProgress, if set, is called after each page of a full harvest.
+	// OnProgress, if set, is called after each page of a full harvest or a backlog.
 	OnProgress func(Summary)
 }
 
@@ -106,6 +106,9 @@ func (s *Syncer) runLocked(ctx context.Context, options Options, forceBranchSync
 	if err != nil {
 		return Summary{}, err
 	}
+	if state.Transfers == nil {
+		state.Transfers = map[string]domain.Allocations{}
+	}
 	r := &run{Syncer: s, options: options, state: state}
 	var branchErr error
 	if forceBranchSync || r.isDue(state.NextBranchSyncAt) {
@@ -127,10 +130,48 @@ func (r *run) syncCatalog(ctx context.Context) error {
 	if err := r.refreshMirror(ctx); err != nil {
 		return err
 	}
-	if r.state.FullHarvest == nil {
-		return nil
+	return r.harvestPendingPages(ctx)
+}
+
+// harvestPendingPages reads the backlog and then the full harvest. It saves the cursors after each
+// page, so that a later run resumes there.
+func (r *run) harvestPendingPages(ctx context.Context) error {
+	var backlogLookups, catalogLookups transferLookups
+	nextRefreshAt := r.Now().Add(refreshInterval)
+	for {
+		var err error
+		switch {
+		case len(r.state.BacklogCursors) > 0:
+			err = r.harvestBacklogPage(ctx, &backlogLookups)
+		case r.state.FullHarvest != nil:
+			err = r.harvestCatalogPage(ctx, &catalogLookups)
+		default:
+			return nil
+		}
+		if err != nil {
+			return err
+		}
+		if err := r.recordProgress(ctx); err != nil {
+			return err
+		}
+		if r.isDue(nextRefreshAt) {
+			if err := r.refreshMirror(ctx); err != nil {
+				return err
+			}
+			nextRefreshAt = r.Now().Add(refreshInterval)
+		}
 	}
-	return r.continueFullHarvest(ctx)
+}
+
+func (r *run) recordProgress(ctx context.Context) error {
+	if r.options.OnProgress != nil {
+		r.options.OnProgress(r.summary)
+	}
+	// An earlier failure is over once a harvest advances, although this run may last for an hour.
+	if !r.state.FailingSince.IsZero() {
+		r.recordSuccess(ctx)
+	}
+	return r.saveState(ctx)
 }
 
 func (r *run) isDue(dueAt time.Time) bool {

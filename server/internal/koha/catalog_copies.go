@@ -7,7 +7,6 @@ import (
 	"slices"
 
 	"leselicht/server/internal/domain"
-	"leselicht/server/internal/oaipmh"
 )
 
 // itemLookupBatchSize keeps the URL of a lookup by id short.
@@ -67,14 +66,11 @@ func (s *CatalogSource) fetchRecord(ctx context.Context, titleID string) (domain
 	if err != nil {
 		return domain.CatalogRecord{}, err
 	}
-	response, err := s.callOAI(ctx, oaipmh.NewRecordQuery(oaiMetadataPrefix, prefix+titleID), sendOptions{priority: priorityAnonymous})
+	oaiRecord, err := s.getOAIRecord(ctx, prefix+titleID, priorityAnonymous)
 	if err != nil {
 		return domain.CatalogRecord{}, err
 	}
-	if len(response.Records) != 1 {
-		return domain.CatalogRecord{}, oaiCall.newOutage(errors.New("GetRecord did not return one record"))
-	}
-	record, err := s.mapOAIRecord(response.Records[0], titleID)
+	record, err := s.mapOAIRecord(oaiRecord, titleID)
 	if err != nil && !errors.Is(err, domain.ErrTitleNotFound) {
 		return domain.CatalogRecord{}, oaiCall.newOutage(err)
 	}

@@ -3,97 +3,60 @@ package koha
 import (
 	"context"
 	"errors"
-	"fmt"
-	"net/http"
-	"net/url"
-	"strings"
-	"time"
 
 	"leselicht/server/internal/domain"
 	"leselicht/server/internal/marc"
 	"leselicht/server/internal/oaipmh"
 )
 
-const (
-	oaiScript         = "oai.pl"
-	oaiMetadataPrefix = "marcxml"
-	// harvestTimeout and maxHarvestPageBytes allow for an OAI-PMH:MaxCount of about 1,000.
-	harvestTimeout      = time.Minute
-	maxHarvestPageBytes = 64 << 20
-)
-
-var harvestOptions = sendOptions{priority: priorityBackground, timeout: harvestTimeout, maxReplyBytes: maxHarvestPageBytes}
-
-// oaiCall names the script in errors.
-var oaiCall = apiCall{path: oaiScript}
-
 // HarvestPage implements domain.CatalogSource.
 func (s *CatalogSource) HarvestPage(ctx context.Context, request domain.HarvestRequest) (domain.HarvestPage, error) {
-	query := oaipmh.NewListQuery(oaiMetadataPrefix, request.ChangedSince)
-	if request.Cursor != "" {
-		query = oaipmh.NewResumeQuery(request.Cursor)
-	}
-	response, err := s.callOAI(ctx, query, harvestOptions)
-	if protocolError, ok := errors.AsType[*oaipmh.Error](err); ok && protocolError.Code == oaipmh.CodeBadResumptionToken {
-		return domain.HarvestPage{}, domain.ErrCursorExpired
+	recordErrors := map[string]error{}
+	response, err := s.listOAIPage(ctx, oaipmh.ListRecords, request)
+	if errors.Is(err, errOAIScriptFailed) {
+		response, recordErrors, err = s.fetchRecordsOneByOne(ctx, request)
 	}
 	if err != nil {
 		return domain.HarvestPage{}, err
 	}
-	page := s.mapHarvestPage(response)
+	page := domain.HarvestPage{NextCursor: response.ResumptionToken, ILSTime: response.Date, RecordErrors: recordErrors}
+	s.addRecordsToPage(&page, response.Records)
 	if len(page.Records) == 0 {
 		return page, nil
 	}
 	return page, s.markUnlendableItemTypes(ctx, page.Records)
 }
 
-func (s *CatalogSource) callOAI(ctx context.Context, query url.Values, options sendOptions) (oaipmh.Response, error) {
-	httpReply, err := s.callOPAC(ctx, oaiScript, query, options)
-	switch {
-	case err != nil:
-		return oaipmh.Response{}, oaiCall.newOutage(err)
-	case httpReply.status == http.StatusNotFound:
-		return oaipmh.Response{}, oaiCall.newOutage(errors.New("HTTP 404: check KOHA_OPAC_URL and the preference OAI-PMH"))
-	case httpReply.status != http.StatusOK:
-		return oaipmh.Response{}, oaiCall.newOutage(fmt.Errorf("HTTP %d", httpReply.status))
-	}
-	response, err := oaipmh.ParseResponse(httpReply.body)
+// fetchRecordsOneByOne reads a page that one of its records breaks, and returns the errors by title id.
+// Koha accepts the resumption token of one list verb for the other, which the protocol does not promise.
+func (s *CatalogSource) fetchRecordsOneByOne(ctx context.Context, request domain.HarvestRequest) (oaipmh.Response, map[string]error, error) {
+	response, err := s.listOAIPage(ctx, oaipmh.ListIdentifiers, request)
 	if err != nil {
-		return oaipmh.Response{}, oaiCall.newOutage(err)
+		return oaipmh.Response{}, nil, err
 	}
-	if len(response.Records) > 0 {
-		prefix, _ := splitIdentifier(response.Records[0].Identifier)
-		s.identifierPrefix.Store(&prefix)
-	}
-	return response, nil
-}
-
-// getIdentifierPrefix reads the first page of the catalog if this process has not yet seen a record.
-func (s *CatalogSource) getIdentifierPrefix(ctx context.Context) (string, error) {
-	if s.identifierPrefix.Load() == nil {
-		_, err, _ := s.prefixLookups.Do("", func() (any, error) {
-			return s.callOAI(ctx, oaipmh.NewListQuery(oaiMetadataPrefix, time.Time{}), harvestOptions)
-		})
-		if err != nil {
-			return "", err
+	headers, recordErrors := response.Records, map[string]error{}
+	response.Records = nil
+	for _, header := range headers {
+		record, err := s.getOAIRecord(ctx, header.Identifier, priorityBackground)
+		switch {
+		case errors.Is(err, errOAIScriptFailed):
+			_, titleID := splitIdentifier(header.Identifier)
+			recordErrors[titleID] = err
+		case err != nil:
+			return oaipmh.Response{}, nil, err
+		default:
+			response.Records = append(response.Records, record)
 		}
 	}
-	prefix := s.identifierPrefix.Load()
-	if prefix == nil {
-		return "", oaiCall.newOutage(errors.New("repository has no records"))
+	// If none of several records can be read, the fault is in Koha's set-up and not in a record.
+	if len(recordErrors) > 1 && len(response.Records) == 0 {
+		return oaipmh.Response{}, nil, oaiCall.newOutage(errOAIScriptFailed)
 	}
-	return *prefix, nil
+	return response, recordErrors, nil
 }
 
-// splitIdentifier splits "<archive id>:<biblio id>" after the last colon.
-func splitIdentifier(identifier string) (prefix, titleID string) {
-	index := strings.LastIndex(identifier, ":") + 1
-	return identifier[:index], identifier[index:]
-}
-
-func (s *CatalogSource) mapHarvestPage(response oaipmh.Response) domain.HarvestPage {
-	page := domain.HarvestPage{NextCursor: response.ResumptionToken, ILSTime: response.Date, RecordErrors: map[string]error{}}
-	for _, oaiRecord := range response.Records {
+func (s *CatalogSource) addRecordsToPage(page *domain.HarvestPage, oaiRecords []oaipmh.Record) {
+	for _, oaiRecord := range oaiRecords {
 		_, titleID := splitIdentifier(oaiRecord.Identifier)
 		record, err := s.mapOAIRecord(oaiRecord, titleID)
 		switch {
@@ -105,7 +68,6 @@ func (s *CatalogSource) mapHarvestPage(response oaipmh.Response) domain.HarvestP
 			page.Records = append(page.Records, record)
 		}
 	}
-	return page
 }
 
 // mapOAIRecord fails with domain.ErrTitleNotFound for a deleted or suppressed record.
@@ -121,10 +83,7 @@ func (s *CatalogSource) mapOAIRecord(oaiRecord oaipmh.Record, titleID string) (d
 	if marcRecord.IsSuppressed() {
 		return domain.CatalogRecord{}, domain.ErrTitleNotFound
 	}
-	if recordID, isLinked := marcRecord.GetTitleID(); !isLinked || recordID != titleID {
-		return domain.CatalogRecord{}, fmt.Errorf("999 $c is not the biblio id %s", titleID)
-	}
-	return s.mapper.MapRecord(marcRecord)
+	return s.mapper.MapILSRecord(marcRecord, titleID)
 }
 
 // markUnlendableItemTypes applies the item types' not-for-loan flag, which field 952 lacks.

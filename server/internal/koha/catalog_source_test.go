@@ -1,7 +1,9 @@
 package koha_test
 
 import (
+	"io"
 	"net/http"
+	"net/http/httptest"
 	"testing"
 	"time"
 
@@ -57,6 +59,29 @@ func TestHarvestPageNamesThePreferenceIfOAIIsDisabled(t *testing.T) {
 	_, err := source.HarvestPage(t.Context(), domain.HarvestRequest{})
 
 	assert.ErrorContains(t, err, "preference OAI-PMH")
+}
+
+func TestHarvestPageReportsARefusedTokenAsExpired(t *testing.T) {
+	opac := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, _ *http.Request) {
+		_, _ = io.WriteString(writer, `<OAI-PMH><error code="badResumptionToken">expired</error></OAI-PMH>`)
+	}))
+	t.Cleanup(opac.Close)
+	source := koha.NewCatalogSource(koha.NewClient(koha.Config{OPACURL: opac.URL}, &http.Client{}), marc.Mapper{})
+
+	_, err := source.HarvestPage(t.Context(), domain.HarvestRequest{Cursor: "page-2"})
+
+	assert.ErrorIs(t, err, domain.ErrCursorExpired)
+}
+
+func TestListCopiesWorksBesideARecordThatBreaksTheFirstPage(t *testing.T) {
+	source, fake := startCatalogSource(t, fakekoha.ReleaseFork)
+	fake.AddTitle(fakekoha.Title{BreaksOAI: true})
+	item := fake.AddCopy(fakekoha.Copy{})
+
+	copies, err := source.ListCopies(t.Context(), item.TitleID.String())
+
+	require.NoError(t, err)
+	assert.Len(t, copies, 1)
 }
 
 // addCopyInEveryState names each copy after its state.

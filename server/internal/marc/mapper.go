@@ -27,6 +27,16 @@ type Mapper struct {
 // MapRecord maps a record, suppressed or not. It fails if the record has no usable id or no title.
 func (m Mapper) MapRecord(record Record) (domain.CatalogRecord, error) {
 	titleID, linkedToILS := record.GetTitleID()
+	return m.mapRecordWithID(record, titleID, linkedToILS)
+}
+
+// MapILSRecord is MapRecord for a record whose id the ILS has named. It ignores field 999, which a
+// library can hide, and which a migrated record can still have from another system.
+func (m Mapper) MapILSRecord(record Record, titleID string) (domain.CatalogRecord, error) {
+	return m.mapRecordWithID(record, titleID, true)
+}
+
+func (m Mapper) mapRecordWithID(record Record, titleID string, linkedToILS bool) (domain.CatalogRecord, error) {
 	if err := validateRecord(record, titleID); err != nil {
 		return domain.CatalogRecord{}, err
 	}

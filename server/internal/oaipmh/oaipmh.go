@@ -2,6 +2,7 @@
 package oaipmh
 
 import (
+	"cmp"
 	"encoding/xml"
 	"errors"
 	"fmt"
@@ -16,6 +17,15 @@ const (
 	codeNoRecordsMatch     = "noRecordsMatch"
 )
 
+// ListVerb selects whether a list holds whole records or only their headers.
+type ListVerb string
+
+// The verbs that return a list.
+const (
+	ListRecords     ListVerb = "ListRecords"
+	ListIdentifiers ListVerb = "ListIdentifiers"
+)
+
 // Error is a protocol error, which a repository sends with HTTP status 200.
 type Error struct {
 	Code    string `xml:"code,attr"`
@@ -26,7 +36,7 @@ func (e *Error) Error() string {
 	return fmt.Sprintf("OAI-PMH error %s: %s", e.Code, e.Message)
 }
 
-// Record is one record of a response. A deleted record has no Metadata.
+// Record is one record of a response. A deleted record, and one from ListIdentifiers, has no Metadata.
 type Record struct {
 	Identifier string
 	Deleted    bool
@@ -34,7 +44,7 @@ type Record struct {
 	Metadata []byte
 }
 
-// Response is the response to ListRecords or GetRecord.
+// Response is the response to ListRecords, ListIdentifiers or GetRecord.
 type Response struct {
 	Date    time.Time
 	Records []Record
@@ -44,8 +54,8 @@ type Response struct {
 
 // NewListQuery returns the query for the first page of the records changed at or after from.
 // A zero from selects all records.
-func NewListQuery(metadataPrefix string, from time.Time) url.Values {
-	query := url.Values{"verb": {"ListRecords"}, "metadataPrefix": {metadataPrefix}}
+func NewListQuery(verb ListVerb, metadataPrefix string, from time.Time) url.Values {
+	query := url.Values{"verb": {string(verb)}, "metadataPrefix": {metadataPrefix}}
 	if !from.IsZero() {
 		query.Set("from", from.UTC().Format(time.RFC3339))
 	}
@@ -53,8 +63,8 @@ func NewListQuery(metadataPrefix string, from time.Time) url.Values {
 }
 
 // NewResumeQuery returns the query for a later page of a list.
-func NewResumeQuery(resumptionToken string) url.Values {
-	return url.Values{"verb": {"ListRecords"}, "resumptionToken": {resumptionToken}}
+func NewResumeQuery(verb ListVerb, resumptionToken string) url.Values {
+	return url.Values{"verb": {string(verb)}, "resumptionToken": {resumptionToken}}
 }
 
 // NewRecordQuery returns the query for one record.
@@ -63,19 +73,32 @@ func NewRecordQuery(metadataPrefix, identifier string) url.Values {
 }
 
 type responseXML struct {
-	XMLName         xml.Name    `xml:"OAI-PMH"`
-	Date            time.Time   `xml:"responseDate"`
-	Error           *Error      `xml:"error"`
-	ListedRecords   []recordXML `xml:"ListRecords>record"`
-	ResumptionToken string      `xml:"ListRecords>resumptionToken"`
-	SingleRecords   []recordXML `xml:"GetRecord>record"`
+	XMLName      xml.Name   `xml:"OAI-PMH"`
+	Date         time.Time  `xml:"responseDate"`
+	Error        *Error     `xml:"error"`
+	RecordList   contentXML `xml:"ListRecords"`
+	HeaderList   contentXML `xml:"ListIdentifiers"`
+	SingleRecord contentXML `xml:"GetRecord"`
+}
+
+// contentXML is the element that is named after the verb.
+type contentXML struct {
+	Records         []recordXML `xml:"record"`
+	Headers         []headerXML `xml:"header"`
+	ResumptionToken string      `xml:"resumptionToken"`
+}
+
+type headerXML struct {
+	Status     string `xml:"status,attr"`
+	Identifier string `xml:"identifier"`
+}
+
+func (h headerXML) toRecord(metadata []byte) Record {
+	return Record{Identifier: strings.TrimSpace(h.Identifier), Deleted: h.Status == "deleted", Metadata: metadata}
 }
 
 type recordXML struct {
-	Header struct {
-		Status     string `xml:"status,attr"`
-		Identifier string `xml:"identifier"`
-	} `xml:"header"`
+	Header   headerXML `xml:"header"`
 	Metadata struct {
 		Content []byte `xml:",innerxml"`
 	} `xml:"metadata"`
@@ -94,13 +117,13 @@ func ParseResponse(document []byte) (Response, error) {
 	if parsed.Date.IsZero() {
 		return Response{}, errors.New("OAI-PMH response has no responseDate")
 	}
-	response := Response{Date: parsed.Date, ResumptionToken: strings.TrimSpace(parsed.ResumptionToken)}
-	for _, record := range append(parsed.ListedRecords, parsed.SingleRecords...) {
-		response.Records = append(response.Records, Record{
-			Identifier: strings.TrimSpace(record.Header.Identifier),
-			Deleted:    record.Header.Status == "deleted",
-			Metadata:   record.Metadata.Content,
-		})
+	token := cmp.Or(parsed.RecordList.ResumptionToken, parsed.HeaderList.ResumptionToken)
+	response := Response{Date: parsed.Date, ResumptionToken: strings.TrimSpace(token)}
+	for _, record := range append(parsed.RecordList.Records, parsed.SingleRecord.Records...) {
+		response.Records = append(response.Records, record.Header.toRecord(record.Metadata.Content))
+	}
+	for _, header := range parsed.HeaderList.Headers {
+		response.Records = append(response.Records, header.toRecord(nil))
 	}
 	if parsed.Error == nil && len(response.Records) == 0 && response.ResumptionToken == "" {
 		return Response{}, errors.New("OAI-PMH response has neither records nor an error")

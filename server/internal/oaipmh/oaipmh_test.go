@@ -75,5 +75,5 @@ func TestParseResponseRejectsAnIncompleteDocument(t *testing.T) {
 func TestNewListQuerySendsFromInUTC(t *testing.T) {
 	from := time.Date(2027, 1, 11, 3, 1, 1, 999, time.FixedZone("CET", 3600))
 
-	assert.Equal(t, "2027-01-11T02:01:01Z", oaipmh.NewListQuery("marcxml", from).Get("from"))
+	assert.Equal(t, "2027-01-11T02:01:01Z", oaipmh.NewListQuery(oaipmh.ListRecords, "marcxml", from).Get("from"))
 }
