@@ -59,6 +59,8 @@ var commands = []command{
 var errUsage = errors.New("unknown command or wrong number of arguments")
 
 func main() {
+	// Libraries log through the default logger.
+	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	// A second signal ends the process at once.
 	context.AfterFunc(ctx, stop)

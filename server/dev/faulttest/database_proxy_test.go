@@ -6,6 +6,7 @@ import (
 	"net"
 	"net/url"
 	"sync"
+	"sync/atomic"
 
 	"github.com/stretchr/testify/require"
 
@@ -14,7 +15,8 @@ import (
 
 // databaseProxy forwards TCP connections to MySQL. Stopping it looks like a stopped MySQL to the server.
 type databaseProxy struct {
-	target string
+	target    string
+	isHanging atomic.Bool
 
 	mutex sync.Mutex
 	// uptime ends when the proxy stops.
@@ -56,6 +58,24 @@ func (p *databaseProxy) stop() {
 	p.endUptime()
 }
 
+// hang discards all bytes from now on and keeps the connections open.
+func (p *databaseProxy) hang() {
+	p.isHanging.Store(true)
+}
+
+// proxyWriter is one direction of a forwarded connection.
+type proxyWriter struct {
+	proxy       *databaseProxy
+	destination net.Conn
+}
+
+func (w proxyWriter) Write(data []byte) (int, error) {
+	if w.proxy.isHanging.Load() {
+		return len(data), nil
+	}
+	return w.destination.Write(data)
+}
+
 func (p *databaseProxy) acceptConnections(listener net.Listener) {
 	for {
 		client, err := listener.Accept()
@@ -78,8 +98,10 @@ func (p *databaseProxy) forward(uptime context.Context, client net.Conn) {
 	connection, endConnection := context.WithCancel(uptime)
 	defer endConnection()
 	copyBytes := func(destination, source net.Conn) {
-		_, _ = io.Copy(destination, source) // Any error ends the connection.
-		endConnection()
+		_, _ = io.Copy(proxyWriter{proxy: p, destination: destination}, source) // Any error ends the connection.
+		if !p.isHanging.Load() {
+			endConnection()
+		}
 	}
 	go copyBytes(client, upstream)
 	go copyBytes(upstream, client)

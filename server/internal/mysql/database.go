@@ -7,6 +7,7 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
+	"log/slog"
 	"net"
 	"net/url"
 	"strings"
@@ -18,10 +19,8 @@ import (
 
 const (
 	maxQueryConnections = 16
-	// Lock holders have a pool of their own, so that they can never starve queries.
-	maxLockConnections = 32
-	connectTimeout     = 5 * time.Second
-	maxIdleTime        = time.Minute
+	connectTimeout      = 10 * time.Second
+	maxQueryIdleTime    = time.Minute
 )
 
 // Database is a migrated database.
@@ -39,15 +38,16 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 	if config.DBName == "" {
 		return nil, errors.New("DATABASE_URL must end with a database name: mysql://user:password@host:3306/name")
 	}
-	connector, err := driver.NewConnector(config)
-	if err != nil {
+	pool, poolErr := openPool(config, maxQueryConnections, maxQueryIdleTime)
+	locker, lockerErr := newLocker(config, lockSessionTimeout)
+	if err := cmp.Or(poolErr, lockerErr); err != nil {
 		return nil, fmt.Errorf("DATABASE_URL: %w", err)
 	}
-	database := &Database{
-		DB:     sqlx.NewDb(configurePool(sql.OpenDB(connector), maxQueryConnections), "mysql"),
-		Locker: &Locker{pool: configurePool(sql.OpenDB(connector), maxLockConnections), databaseName: config.DBName},
-	}
-	if err := database.PingContext(ctx); err != nil {
+	database := &Database{DB: sqlx.NewDb(pool, "mysql"), Locker: locker}
+	// The driver's own timeout covers the TCP connection, but not the handshake.
+	pingCtx, cancel := context.WithTimeout(ctx, connectTimeout)
+	defer cancel()
+	if err := database.PingContext(pingCtx); err != nil {
 		return nil, errors.Join(fmt.Errorf("connect to MySQL at %s (DATABASE_URL): %w", config.Addr, err), database.Close())
 	}
 	if err := migrateSchema(ctx, config, database.Locker); err != nil {
@@ -69,26 +69,33 @@ func ParseURL(databaseURL string) (*driver.Config, error) {
 		return nil, errors.New("DATABASE_URL must have the form mysql://user:password@host:3306/name, " +
 			"with special characters in the password percent-encoded")
 	}
-	config, err := driver.ParseDSN("/?" + parsed.RawQuery)
+	// The address must be part of the DSN, from which the driver takes the name that a certificate must have.
+	address := net.JoinHostPort(parsed.Hostname(), cmp.Or(parsed.Port(), "3306"))
+	config, err := driver.ParseDSN("tcp(" + address + ")/?" + parsed.RawQuery)
 	if err != nil {
 		return nil, fmt.Errorf("DATABASE_URL has an invalid parameter: %w", err)
 	}
-	config.Addr = net.JoinHostPort(parsed.Hostname(), cmp.Or(parsed.Port(), "3306"))
 	config.User = parsed.User.Username()
 	config.Passwd, _ = parsed.User.Password()
 	config.DBName = strings.TrimPrefix(parsed.Path, "/")
 	config.Timeout = connectTimeout
 	config.ParseTime = true
+	config.Logger = slog.NewLogLogger(slog.Default().Handler(), slog.LevelWarn)
 	// Saves the two extra round trips of a prepared statement for each query.
 	config.InterpolateParams = true
 	return config, nil
 }
 
-func configurePool(pool *sql.DB, maxConnections int) *sql.DB {
+func openPool(config *driver.Config, maxConnections int, maxIdleTime time.Duration) (*sql.DB, error) {
+	connector, err := driver.NewConnector(config)
+	if err != nil {
+		return nil, err
+	}
+	pool := sql.OpenDB(connector)
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxIdleTime(maxIdleTime)
-	return pool
+	return pool, nil
 }
 
 // countAffectedRows executes statement and returns the number of rows that it changed.

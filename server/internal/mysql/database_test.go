@@ -17,6 +17,13 @@ func TestParseURLDecodesThePassword(t *testing.T) {
 	assert.Equal(t, "p@ss/word", config.Passwd)
 }
 
+func TestParseURLVerifiesTheCertificateAgainstItsHost(t *testing.T) {
+	config, err := mysql.ParseURL("mysql://user@database.example/name?tls=true")
+
+	require.NoError(t, err)
+	assert.Equal(t, "database.example", config.TLS.ServerName)
+}
+
 func TestParseURLErrorOmitsThePassword(t *testing.T) {
 	_, err := mysql.ParseURL("mysql://user:se%cret@database.example/name")
 

@@ -10,18 +10,38 @@ import (
 	"sync"
 	"time"
 
+	mysqldriver "github.com/go-sql-driver/mysql"
+
 	"leselicht/server/internal/domain"
 )
 
 const (
-	lockPollInterval = 25 * time.Millisecond
-	unlockTimeout    = 5 * time.Second
+	// Lock holders have a pool of their own, so that they can never starve queries.
+	maxLockConnections = 32
+	lockPollInterval   = 25 * time.Millisecond
+	// unlockTimeout delays a reply if MySQL hangs. After it the connection is closed, which also releases the lock.
+	unlockTimeout = time.Second
+	// lockSessionTimeout frees the lock of a host that failed without closing its connection.
+	// MySQL's default would keep it for eight hours.
+	lockSessionTimeout = time.Minute
 )
 
 // Locker implements domain.Locker with GET_LOCK. A holder pins one connection; a waiter polls and holds none.
 type Locker struct {
-	pool         *sql.DB
-	databaseName string
+	pool              *sql.DB
+	databaseName      string
+	heartbeatInterval time.Duration
+}
+
+func newLocker(config *mysqldriver.Config, sessionTimeout time.Duration) (*Locker, error) {
+	config = config.Clone()
+	if config.Params == nil {
+		config.Params = map[string]string{}
+	}
+	config.Params["wait_timeout"] = fmt.Sprintf("%.0f", sessionTimeout.Seconds())
+	heartbeatInterval := sessionTimeout / 4
+	pool, err := openPool(config, maxLockConnections, heartbeatInterval)
+	return &Locker{pool: pool, databaseName: config.DBName, heartbeatInterval: heartbeatInterval}, err
 }
 
 // AcquireLock implements domain.Locker.
@@ -47,6 +67,21 @@ func (l *Locker) AcquireLock(ctx context.Context, name string) (func(), error) {
 
 // TryLock implements domain.Locker.
 func (l *Locker) TryLock(ctx context.Context, name string) (func(), error) {
+	connection, err := l.getLockedConnection(ctx, name)
+	if err != nil {
+		return nil, err
+	}
+	heartbeatCtx, stopHeartbeats := context.WithCancel(context.WithoutCancel(ctx))
+	var heartbeats sync.WaitGroup
+	heartbeats.Go(func() { l.sendHeartbeats(heartbeatCtx, connection) })
+	return sync.OnceFunc(func() {
+		stopHeartbeats()
+		heartbeats.Wait()
+		releaseLock(connection)
+	}), nil
+}
+
+func (l *Locker) getLockedConnection(ctx context.Context, name string) (*sql.Conn, error) {
 	connection, err := l.pool.Conn(ctx)
 	if err != nil {
 		return nil, fmt.Errorf("get lock connection: %w", err)
@@ -61,7 +96,21 @@ func (l *Locker) TryLock(ctx context.Context, name string) (func(), error) {
 	if !acquired {
 		return nil, errors.Join(domain.ErrLockBusy, connection.Close())
 	}
-	return sync.OnceFunc(func() { releaseLock(connection) }), nil
+	return connection, nil
+}
+
+// sendHeartbeats keeps the session of a live holder from timing out, until ctx ends or the connection is lost.
+func (l *Locker) sendHeartbeats(ctx context.Context, connection *sql.Conn) {
+	for {
+		select {
+		case <-ctx.Done():
+			return
+		case <-time.After(l.heartbeatInterval):
+			if connection.PingContext(ctx) != nil {
+				return
+			}
+		}
+	}
 }
 
 func releaseLock(connection *sql.Conn) {

@@ -67,3 +67,44 @@ func TestLockDoesNotAffectAnotherDatabaseOnTheSameServer(t *testing.T) {
 	require.NoError(t, err)
 	release()
 }
+
+const shortSessionTimeout = 2 * time.Second
+
+func openLockerWithShortSessions(t *testing.T) *mysql.Locker {
+	t.Helper()
+	config, err := mysql.ParseURL(mysqltest.CreateDatabase(t))
+	require.NoError(t, err)
+	locker, err := mysql.NewLocker(config, shortSessionTimeout)
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, locker.Close()) })
+	return locker
+}
+
+func TestLockOfFailedHostEndsWithItsSession(t *testing.T) {
+	t.Parallel()
+	locker := openLockerWithShortSessions(t)
+	discardConnection, err := locker.LockWithoutHeartbeats(t.Context(), "member:1")
+	require.NoError(t, err)
+	defer discardConnection()
+	ctx, cancel := context.WithTimeout(t.Context(), 30*time.Second)
+	defer cancel()
+
+	release, err := locker.AcquireLock(ctx, "member:1")
+
+	require.NoError(t, err)
+	release()
+}
+
+func TestLockOfLiveHolderOutlastsTheSessionTimeout(t *testing.T) {
+	t.Parallel()
+	locker := openLockerWithShortSessions(t)
+	release, err := locker.TryLock(t.Context(), "member:1")
+	require.NoError(t, err)
+	defer release()
+	ctx, cancel := context.WithTimeout(t.Context(), shortSessionTimeout+time.Second)
+	defer cancel()
+
+	_, err = locker.AcquireLock(ctx, "member:1")
+
+	assert.ErrorIs(t, err, domain.ErrLockBusy)
+}
