@@ -201,7 +201,9 @@ paths:
   /account/renew:
     post:
       operationId: renewLoans
-      summary: Renews loans. With `expectedLoans` the request is safe to repeat.
+      summary: >-
+        Renews loans. With `expectedLoans` the request is safe to repeat. A loan that is not in it
+        is renewed only free of charge, and once in five minutes.
       security: [{ session: [] }]
       requestBody:
         required: true
@@ -240,7 +242,8 @@ paths:
       operationId: placeReservation
       summary: >-
         Places a reservation, or returns the one that the member already has.
-        409 `fee_changed` if the fee differs from `expectedFee`.
+        409 `fee_changed` if the fee differs from `expectedFee`. Without `expectedFee`,
+        a fee above the standard fee is refused.
       security: [{ session: [] }]
       requestBody:
         required: true

@@ -96,7 +96,8 @@ func (k *Koha) isChargedOnPlacement(hold *Hold) bool {
 }
 
 func (k *Koha) countsAsOnShelf(item *Copy) bool {
-	if k.options.Release == ReleaseFork && (item.Lost || item.Withdrawn || item.NotForLoan != 0) {
+	isUnlendable := item.Lost || item.Withdrawn || item.NotForLoan != 0 || item.Damaged && k.preferences.BlockHoldsOnDamagedItems
+	if k.options.Release == ReleaseFork && isUnlendable {
 		return false
 	}
 	return item.openLoan == nil

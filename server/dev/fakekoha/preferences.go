@@ -39,6 +39,9 @@ type Preferences struct {
 	BlockExpiredHolds       bool
 	BlockHoldsOnPossessions bool // AllowHoldsOnPatronsPossessions=0
 
+	// BlockHoldsOnDamagedItems is AllowHoldsOnDamagedItems=0. Only its effect on the fork's hold fee is modelled.
+	BlockHoldsOnDamagedItems bool
+
 	OAuthDisabled       bool
 	PublicAPIDisabled   bool
 	LocalCoversDisabled bool

@@ -28,6 +28,9 @@ func (a *Application) Serve(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	if len(a.Config.TrustedProxies) == 0 {
+		a.Logger.Warn("TRUSTED_PROXIES is empty: behind a proxy, all clients share the login limits of one address")
+	}
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.serveHTTP(ctx, "LISTEN_ADDRESS", a.Config.ListenAddress, instance.Handler) })
 	if a.Config.MetricsAddress != "" {

@@ -2,6 +2,7 @@ package circulation_test
 
 import (
 	"context"
+	"maps"
 	"net/http"
 	"strings"
 	"sync"
@@ -43,6 +44,8 @@ type fixtureOptions struct {
 	libraryYAML string
 	release     fakekoha.Release
 	holdFeeMode fakekoha.HoldFeeMode
+	// variables are added to the server's environment.
+	variables map[string]string
 }
 
 func startFixture(t *testing.T) *fixture {
@@ -70,6 +73,7 @@ func startCustomFixture(t *testing.T, options fixtureOptions) *fixture {
 		LibraryYAML: options.libraryYAML,
 		Now:         f.clock.Now,
 	}
+	maps.Copy(f.options.Environment, options.variables)
 	f.server = servertest.Start(t, f.options)
 	f.member = f.koha.AddMember(fakekoha.Member{ID: 1, CardNumber: "A1000", Password: password, FirstName: "Anna", Surname: "Berg"})
 	f.token = f.server.LogIn(f.member.CardNumber, password)

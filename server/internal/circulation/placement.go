@@ -3,7 +3,6 @@ package circulation
 import (
 	"context"
 	"errors"
-	"fmt"
 	"slices"
 
 	"golang.org/x/sync/errgroup"
@@ -65,9 +64,8 @@ func (s *Service) PlaceReservation(ctx context.Context, memberID string, request
 	if err != nil {
 		return ReservationDetails{}, err
 	}
-	if request.ExpectedFee != nil && *request.ExpectedFee != quote.Amount {
-		return ReservationDetails{}, domain.NewError(domain.CodeFeeChanged,
-			fmt.Sprintf("Die Gebühr beträgt jetzt %s. Bitte bestätigen Sie erneut.", quote.Amount.FormatGerman()))
+	if err := s.requireSeenFee(quote.Amount, request.ExpectedFee); err != nil {
+		return ReservationDetails{}, err
 	}
 	reservation, err := s.sendPlacement(ctx, plan, quote)
 	if err != nil {
@@ -156,30 +154,4 @@ func (p placement) checkRules(rules domain.CirculationRules) error {
 	default:
 		return nil
 	}
-}
-
-// ListPickupBranches returns the branches at which the member may collect the title, or the copy if one is named.
-func (s *Service) ListPickupBranches(ctx context.Context, memberID, titleID, copyID string) ([]domain.PickupBranch, error) {
-	record, err := s.getRecord(ctx, titleID)
-	if err != nil {
-		return nil, err
-	}
-	order := domain.ReservationOrder{MemberID: memberID, TitleID: titleID}
-	if copyID != "" {
-		holdings, err := s.ILS.GetHoldings(ctx, memberID, titleID)
-		if err != nil {
-			return nil, err
-		}
-		_, selectedCopy := s.evaluateHoldings(record, holdings, copyID)
-		order.CopyKey = selectedCopy.Key
-	}
-	branches, err := s.ILS.ListPickupBranches(ctx, order)
-	if err != nil || s.Rules.PickupBranchChoice {
-		return branches, err
-	}
-	member, err := s.ILS.GetMember(ctx, memberID)
-	if err != nil {
-		return nil, err
-	}
-	return slices.DeleteFunc(branches, func(branch domain.PickupBranch) bool { return branch.ID != member.HomeBranchID }), nil
 }

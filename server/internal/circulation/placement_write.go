@@ -22,8 +22,8 @@ func (s *Service) sendPlacement(ctx context.Context, plan placement, quote Reser
 		PickupBranchID: plan.request.PickupBranchID,
 	}
 	stored := StoredFee{Order: OrderKey{TitleID: order.TitleID, CopyKey: order.CopyKey}, Fee: quote, CreatedAt: s.Now()}
-	key := buildPlacementKey(order.TitleID, plan.selectedCopy.Volume)
-	writeErr := s.sendWriteOnce(ctx, order.MemberID, key, func(ctx context.Context) error {
+	record := writeRecord{memberID: order.MemberID, key: buildPlacementKey(order.TitleID, plan.selectedCopy.Volume)}
+	writeErr := s.sendWriteOnce(ctx, record, func(ctx context.Context) error {
 		if err := s.ReservationFees.SaveFee(ctx, order.MemberID, stored); err != nil {
 			return fmt.Errorf("save order fee: %w", err)
 		}

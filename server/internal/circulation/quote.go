@@ -58,6 +58,22 @@ func (s *Service) calculateFee(categoryID string, holdings domain.Holdings) (Res
 	return ReservationFee{Amount: amount, ChargedOnPickup: s.Fees.ReservationMode == domain.FeeOnPickup}, nil
 }
 
+// requireSeenFee refuses an amount that the member has not confirmed. A client that sends no expectedFee
+// may have asked for its quote without a token, and so have shown the standard amount.
+func (s *Service) requireSeenFee(amount domain.Cents, expectedFee *domain.Cents) error {
+	standardAmount, hasStandardAmount := s.Fees.GetReservationAmount("")
+	switch {
+	case expectedFee != nil && *expectedFee != amount:
+		return domain.NewError(domain.CodeFeeChanged,
+			fmt.Sprintf("Die Gebühr beträgt jetzt %s. Bitte bestätigen Sie erneut.", amount.FormatGerman()))
+	case expectedFee == nil && hasStandardAmount && amount > standardAmount:
+		return domain.NewRefusal(fmt.Sprintf("Diese Vorbestellung kostet mit Ihrem Ausweis %s. "+
+			"Bitte bestellen Sie im Online-Katalog oder in der Bibliothek vor.", amount.FormatGerman()))
+	default:
+		return nil
+	}
+}
+
 // getChargedFee compares the member's fees after a placement with those before it.
 // The quote stands if they cannot be read, or if the ILS gave no reply and may not have booked the fee yet.
 func (s *Service) getChargedFee(ctx context.Context, before standing, quote ReservationFee, hasReply bool) ReservationFee {

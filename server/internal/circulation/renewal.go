@@ -16,12 +16,6 @@ import (
 // four default slots to other members and to the read after a timeout.
 const maxConcurrentRenewals = 3
 
-// ExpectedLoan is a loan as the member saw it before confirming.
-type ExpectedLoan struct {
-	RenewalsUsed int
-	RenewalFee   domain.Cents
-}
-
 // RenewalResult is the outcome for one loan. Renewal is void if Reason, German text, is set.
 type RenewalResult struct {
 	LoanID  string
@@ -32,14 +26,16 @@ type RenewalResult struct {
 // renewalAttempt is the progress of one loan through RenewLoans.
 type renewalAttempt struct {
 	// loan is the state before the request. Only its ID is set if it is not the member's.
-	loan       domain.Loan
-	needsWrite bool
-	renewal    domain.Renewal
-	err        error
+	loan           domain.Loan
+	hasExpectation bool
+	needsWrite     bool
+	renewal        domain.Renewal
+	err            error
 }
 
 // RenewLoans returns one result for each distinct id. A loan in expectedLoans is renewed at most once,
-// however often the request is repeated. The error is set if an outage left every loan without a result.
+// however often the request is repeated. Any other is renewed only free of charge, and once in PendingWriteTTL.
+// The error is set if an outage left every loan without a result.
 func (s *Service) RenewLoans(
 	ctx context.Context, memberID string, loanIDs []string, expectedLoans map[string]ExpectedLoan,
 ) ([]RenewalResult, error) {
@@ -56,39 +52,12 @@ func (s *Service) RenewLoans(
 	var attempts []*renewalAttempt
 	for index, loanID := range loanIDs {
 		if !slices.Contains(loanIDs[:index], loanID) {
-			attempts = append(attempts, s.planRenewal(loanID, loans, memberStanding, expectedLoans))
+			attempts = append(attempts, s.planRenewal(ctx, loanID, loans, memberStanding, expectedLoans))
 		}
 	}
 	s.sendRenewals(ctx, memberID, attempts)
 	s.resolveOutages(ctx, memberID, attempts)
 	return s.collectResults(ctx, attempts)
-}
-
-func (s *Service) planRenewal(
-	loanID string, loans []domain.Loan, memberStanding standing, expectedLoans map[string]ExpectedLoan,
-) *renewalAttempt {
-	loan, isOwnLoan := findLoan(loans, loanID)
-	if !isOwnLoan {
-		return &renewalAttempt{loan: domain.Loan{ID: loanID}, err: domain.NewRefusal(domain.ReasonLoanNotFound)}
-	}
-	attempt := &renewalAttempt{loan: loan}
-	expected, hasExpectation := expectedLoans[loanID]
-	fee, refusal := s.getRenewalTerms(loan, memberStanding)
-	switch {
-	// This comes before the rules, because the first request's fee may have pushed the debt over the limit.
-	case hasExpectation && loan.RenewalsUsed > expected.RenewalsUsed:
-		attempt.renewal = domain.Renewal{DueDate: loan.DueDate, RenewalsUsed: loan.RenewalsUsed}
-	case hasExpectation && loan.RenewalsUsed < expected.RenewalsUsed:
-		attempt.err = domain.NewRefusal("Diese Ausleihe hat sich geändert. Bitte aktualisieren Sie Ihr Konto.")
-	case refusal != "":
-		attempt.err = domain.NewRefusal(refusal)
-	case hasExpectation && fee != expected.RenewalFee:
-		attempt.err = domain.NewRefusal(fmt.Sprintf(
-			"Die Gebühr für die Verlängerung beträgt jetzt %s. Bitte bestätigen Sie erneut.", fee.FormatGerman()))
-	default:
-		attempt.needsWrite = true
-	}
-	return attempt
 }
 
 // sendRenewals stops after the first write without a reply, because each such write blocks its loan for a while.
@@ -116,8 +85,12 @@ func (s *Service) sendRenewals(ctx context.Context, memberID string, attempts []
 }
 
 func (s *Service) sendRenewal(ctx context.Context, memberID string, attempt *renewalAttempt) {
-	key := fmt.Sprintf("renew/%s/%d", attempt.loan.ID, attempt.loan.RenewalsUsed)
-	attempt.err = s.sendWriteOnce(ctx, memberID, key, func(ctx context.Context) (err error) {
+	record := writeRecord{
+		memberID:        memberID,
+		key:             buildRenewalKey(attempt.loan.ID, attempt.loan.RenewalsUsed),
+		outlivesSuccess: !attempt.hasExpectation,
+	}
+	attempt.err = s.sendWriteOnce(ctx, record, func(ctx context.Context) (err error) {
 		attempt.renewal, err = s.ILS.RenewLoan(ctx, memberID, attempt.loan.ID)
 		return err
 	})
@@ -168,7 +141,7 @@ func (s *Service) collectResults(ctx context.Context, attempts []*renewalAttempt
 func (a *renewalAttempt) getResult() RenewalResult {
 	switch {
 	case a.err != nil:
-		return RenewalResult{LoanID: a.loan.ID, Reason: getMemberMessage(a.err)}
+		return RenewalResult{LoanID: a.loan.ID, Reason: domain.ExplainError(a.err).Message}
 	case a.needsWrite && a.renewal.DueDate == a.loan.DueDate:
 		return RenewalResult{LoanID: a.loan.ID, Reason: fmt.Sprintf(
 			"Die Bibliothek hat die Verlängerung gebucht, aber das Rückgabedatum hat sich nicht geändert: Es bleibt der %s.",

@@ -2,6 +2,7 @@ package circulation
 
 import (
 	"context"
+	"errors"
 	"slices"
 	"time"
 
@@ -54,11 +55,24 @@ func (s *Service) ListReservations(ctx context.Context, memberID string) ([]Rese
 	if err != nil {
 		return nil, err
 	}
+	s.logFailure(ctx, "delete fees of ended reservations", s.deleteEndedFees(ctx, memberID, reservations))
 	stageOrder := []domain.ReservationStage{domain.StageReadyForPickup, domain.StageInTransit, domain.StageQueued}
 	slices.SortStableFunc(reservations, func(a, b domain.Reservation) int {
 		return slices.Index(stageOrder, a.Stage) - slices.Index(stageOrder, b.Stage)
 	})
 	return s.describeReservations(ctx, memberID, reservations)
+}
+
+// deleteEndedFees spares new rows, whose reservation may have been placed after openReservations was read.
+func (s *Service) deleteEndedFees(ctx context.Context, memberID string, openReservations []domain.Reservation) error {
+	storedFees, err := s.ReservationFees.ListFees(ctx, memberID)
+	for _, stored := range storedFees {
+		_, isOpen := findReservationByID(openReservations, stored.ReservationID)
+		if stored.ReservationID != "" && !isOpen && s.Now().Sub(stored.CreatedAt) >= PendingWriteTTL {
+			err = errors.Join(err, s.ReservationFees.DeleteFee(ctx, memberID, stored))
+		}
+	}
+	return err
 }
 
 func (s *Service) describeReservation(ctx context.Context, memberID string, reservation domain.Reservation) (ReservationDetails, error) {

@@ -59,6 +59,37 @@ func TestCancelledReservationLeavesNothing(t *testing.T) {
 	assert.Zero(t, f.countStoredRows())
 }
 
+func TestFeeIsDeletedOnceTheReservationHasEndedInKoha(t *testing.T) {
+	f := startFixture(t)
+	f.placeReservation(newReservationRequest(f.addReservableTitle()))
+	f.koha.CancelHold(f.koha.ListHolds(f.member.ID)[0].ID)
+	f.clock.Advance(circulation.PendingWriteTTL)
+
+	f.listReservations()
+
+	assert.Zero(t, f.countStoredRows())
+}
+
+func TestFeeOfOpenReservationOutlivesListing(t *testing.T) {
+	f := startFixture(t)
+	f.placeReservation(newReservationRequest(f.addReservableTitle()))
+	f.clock.Advance(circulation.PendingWriteTTL)
+
+	f.listReservations()
+
+	assert.Equal(t, storedRows{ReservationFees: 1}, f.countStoredRows())
+}
+
+func TestNewFeeOutlivesListThatLacksItsReservation(t *testing.T) {
+	f := startFixture(t)
+	f.placeReservation(newReservationRequest(f.addReservableTitle()))
+	f.koha.CancelHold(f.koha.ListHolds(f.member.ID)[0].ID)
+
+	f.listReservations()
+
+	assert.Equal(t, storedRows{ReservationFees: 1}, f.countStoredRows())
+}
+
 func TestOrderFeeLosesItsTitleOnceTheReservationAppears(t *testing.T) {
 	f := startFixture(t)
 	f.koha.AddHold(fakekoha.Hold{MemberID: f.member.ID, TitleID: f.addUnconfirmedOrder()})

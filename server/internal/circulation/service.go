@@ -4,7 +4,6 @@ package circulation
 
 import (
 	"context"
-	"errors"
 	"log/slog"
 	"time"
 
@@ -67,12 +66,4 @@ func withMargin(ctx context.Context, margin time.Duration) (context.Context, con
 func isOutage(err error) bool {
 	code := domain.GetErrorCode(err)
 	return code == domain.CodeILSUnavailable || code == domain.CodeInternal
-}
-
-// getMemberMessage returns the German text of err.
-func getMemberMessage(err error) string {
-	if domainError, ok := errors.AsType[*domain.Error](err); ok {
-		return domainError.Message
-	}
-	return "Der Dienst ist gerade nicht verfügbar. Bitte versuchen Sie es später erneut."
 }

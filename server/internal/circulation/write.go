@@ -14,6 +14,7 @@ const (
 	lockWaitMargin   = 5 * time.Second
 	writeStartMargin = 4 * time.Second
 	writeReplyMargin = 2500 * time.Millisecond
+	cleanupMargin    = 1500 * time.Millisecond
 	rereadMargin     = 500 * time.Millisecond
 )
 
@@ -25,6 +26,7 @@ const PendingWriteTTL = 5 * time.Minute
 type PendingWriteStore interface {
 	// InsertPendingWrite reports false if the member has a record with this key that has not expired at now.
 	InsertPendingWrite(ctx context.Context, memberID, key string, now, expiresAt time.Time) (bool, error)
+	HasPendingWrite(ctx context.Context, memberID, key string, now time.Time) (bool, error)
 	DeletePendingWrite(ctx context.Context, memberID, key string) error
 	DeleteMemberWrites(ctx context.Context, memberID string) error
 	PurgePendingWrites(ctx context.Context, now time.Time) error
@@ -90,12 +92,20 @@ func sendWrite(ctx context.Context, send func(context.Context) error) error {
 	return err
 }
 
+// writeRecord describes the row that a write has in the PendingWriteStore.
+type writeRecord struct {
+	memberID string
+	key      string
+	// outlivesSuccess keeps the row until it expires, where nothing else would identify a repeat.
+	outlivesSuccess bool
+}
+
 // sendWriteOnce is sendWrite for a write that the ILS would apply twice. The lock cannot prevent that
 // after a timeout or a crash: the ILS may still be processing the first write while a repeat reads the
 // account and finds it unchanged. So the key is recorded first, and removed only when the write is over.
-func (s *Service) sendWriteOnce(ctx context.Context, memberID, key string, send func(context.Context) error) error {
+func (s *Service) sendWriteOnce(ctx context.Context, record writeRecord, send func(context.Context) error) error {
 	now := s.Now()
-	inserted, err := s.PendingWrites.InsertPendingWrite(ctx, memberID, key, now, now.Add(PendingWriteTTL))
+	inserted, err := s.PendingWrites.InsertPendingWrite(ctx, record.memberID, record.key, now, now.Add(PendingWriteTTL))
 	if err != nil {
 		return fmt.Errorf("record pending write: %w", err)
 	}
@@ -103,9 +113,12 @@ func (s *Service) sendWriteOnce(ctx context.Context, memberID, key string, send 
 		return newUnconfirmedError(errEarlierWritePending)
 	}
 	err = sendWrite(ctx, send)
-	if !errors.Is(err, domain.ErrWritePending) {
-		s.logFailure(ctx, "delete pending write", s.PendingWrites.DeletePendingWrite(ctx, memberID, key))
+	if errors.Is(err, domain.ErrWritePending) || err == nil && record.outlivesSuccess {
+		return err
 	}
+	ctx, cancel := withMargin(ctx, cleanupMargin)
+	defer cancel()
+	s.logFailure(ctx, "delete pending write", s.PendingWrites.DeletePendingWrite(ctx, record.memberID, record.key))
 	return err
 }
 

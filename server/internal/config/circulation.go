@@ -85,6 +85,7 @@ type ReservationFees struct {
 	StandardAmount         *domain.Cents             `yaml:"standardAmount"`
 	AmountByCategory       map[string]*domain.Cents  `yaml:"amountByCategory"`
 	IgnoreUnlendableCopies *bool                     `yaml:"ignoreUnlendableCopies"`
+	IgnoreDamagedCopies    bool                      `yaml:"ignoreDamagedCopies"`
 }
 
 // RenewalFees is the "fees.renewal" section.
@@ -142,6 +143,7 @@ func (f Fees) GetSchedule() domain.FeeSchedule {
 		StandardReservationAmount: f.Reservation.StandardAmount,
 		ReservationAmounts:        amounts,
 		IgnoreUnlendableCopies:    f.Reservation.IgnoreUnlendableCopies != nil && *f.Reservation.IgnoreUnlendableCopies,
+		IgnoreDamagedCopies:       f.Reservation.IgnoreDamagedCopies,
 		RenewalDiscountPercents:   f.Renewal.DiscountPercentByCategory,
 	}
 }

@@ -102,6 +102,8 @@ type Holdings struct {
 	UnloanedCount int
 	// UnloanedLendableCount leaves out those that are lost, withdrawn or not for loan.
 	UnloanedLendableCount int
+	// UnloanedUndamagedCount also leaves out those that are damaged.
+	UnloanedUndamagedCount int
 	// ReservedByOthers is true if another member has an open reservation for the title.
 	ReservedByOthers bool
 }

@@ -75,6 +75,15 @@ func GetErrorCode(err error) ErrorCode {
 	return CodeInternal
 }
 
+// ExplainError returns the Error in err's chain. Any other error comes from the database, the disk
+// or a timeout, and is explained as an unavailable service.
+func ExplainError(err error) *Error {
+	if domainError, ok := errors.AsType[*Error](err); ok {
+		return domainError
+	}
+	return NewError(CodeUnavailable, "Der Dienst ist gerade nicht verfügbar. Bitte versuchen Sie es später erneut.")
+}
+
 // Errors that several packages return.
 var (
 	ErrNoILS              = NewILSOutage(errors.New("no ILS is configured"))

@@ -28,6 +28,8 @@ type FeeSchedule struct {
 	ReservationAmounts map[string]Cents
 	// IgnoreUnlendableCopies is true if "all on loan" disregards lost, withdrawn and not-for-loan copies.
 	IgnoreUnlendableCopies bool
+	// IgnoreDamagedCopies is true if it disregards damaged copies as well.
+	IgnoreDamagedCopies bool
 	// RenewalDiscountPercents is keyed by member category.
 	RenewalDiscountPercents map[string]int
 }
@@ -46,7 +48,9 @@ func (s FeeSchedule) GetReservationAmount(categoryID string) (amount Cents, know
 
 // ChargesReservation reports whether reserving a title with these holdings costs the category's amount.
 func (s FeeSchedule) ChargesReservation(holdings Holdings) bool {
-	allOnLoan := holdings.UnloanedCount == 0 || s.IgnoreUnlendableCopies && holdings.UnloanedLendableCount == 0
+	allOnLoan := holdings.UnloanedCount == 0 ||
+		s.IgnoreUnlendableCopies && holdings.UnloanedLendableCount == 0 ||
+		s.IgnoreDamagedCopies && holdings.UnloanedUndamagedCount == 0
 	switch s.ReservationMode {
 	case FeeIfAllOnLoanAndReserved:
 		return allOnLoan && holdings.ReservedByOthers

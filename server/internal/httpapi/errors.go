@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"math"
+	"net"
 	"net/http"
 	"regexp"
 	"runtime/debug"
@@ -39,10 +40,6 @@ var statusByCode = map[domain.ErrorCode]int{
 	domain.CodeInternal:           http.StatusInternalServerError,
 }
 
-// errUnavailable stands for every error without a code. Those come from the database, the disk or a timeout.
-var errUnavailable = domain.NewError(domain.CodeUnavailable,
-	"Der Dienst ist gerade nicht verfügbar. Bitte versuchen Sie es später erneut.")
-
 func writeError(c *gin.Context, err error) {
 	if errors.Is(c.Request.Context().Err(), context.Canceled) && errors.Is(err, context.Canceled) {
 		c.AbortWithStatus(statusClientClosedRequest)
@@ -56,14 +53,18 @@ func writeError(c *gin.Context, err error) {
 	if c.Writer.Written() {
 		return
 	}
-	domainError, ok := errors.AsType[*domain.Error](err)
-	if !ok {
-		domainError = errUnavailable
-	}
+	domainError := domain.ExplainError(err)
 	if domainError.RetryAfter > 0 {
 		c.Header("Retry-After", fmt.Sprintf("%.0f", math.Ceil(domainError.RetryAfter.Seconds())))
 	}
 	c.AbortWithStatusJSON(statusByCode[domainError.Code], api.Error{Code: string(domainError.Code), Message: domainError.Message})
+}
+
+// writeResponseError drops the error of a broken connection, whose text names the client's address.
+func writeResponseError(c *gin.Context, err error) {
+	if _, isNetworkError := errors.AsType[*net.OpError](err); !isNetworkError {
+		writeError(c, err)
+	}
 }
 
 // writeBodyError and writeParameterError drop err, whose text quotes the member's input.

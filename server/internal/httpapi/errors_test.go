@@ -1,7 +1,10 @@
 package httpapi_test
 
 import (
+	"net"
 	"net/http"
+	"net/http/httptest"
+	"syscall"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -67,4 +70,22 @@ func TestLogOmitsPathAndQuery(t *testing.T) {
 	server.Get("/private-path", "")
 
 	assert.NotContains(t, server.Log.String(), "private")
+}
+
+// brokenConnection fails like the connection of a client that has gone.
+type brokenConnection struct {
+	*httptest.ResponseRecorder
+}
+
+func (brokenConnection) Write([]byte) (int, error) {
+	return 0, &net.OpError{Op: "write", Net: "tcp", Addr: &net.TCPAddr{IP: net.ParseIP("192.0.2.7")}, Err: syscall.EPIPE}
+}
+
+func TestLogOmitsAddressOfBrokenConnection(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t, servertest.Options{})
+
+	server.Instance.Handler.ServeHTTP(brokenConnection{httptest.NewRecorder()}, httptest.NewRequest(http.MethodGet, "/healthz", nil))
+
+	assert.NotContains(t, server.Log.String(), "192.0.2.7")
 }

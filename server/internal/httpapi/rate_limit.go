@@ -17,8 +17,6 @@ const (
 	// burstSeconds is how many seconds' worth of requests a client may send at once.
 	burstSeconds      = 5
 	maxTrackedClients = 50_000
-	// ipv6PrefixLength groups the addresses of one connection, which usually has a /64.
-	ipv6PrefixLength = 64
 )
 
 // rateLimiter keeps a token bucket for each client network.
@@ -58,14 +56,4 @@ func (r *rateLimiter) getBucket(network netip.Addr) *rate.Limiter {
 		r.buckets.Add(network, bucket)
 	}
 	return bucket
-}
-
-// getClientNetwork returns the client's IPv4 address or IPv6 prefix. X-Forwarded-For counts only from TRUSTED_PROXIES.
-func getClientNetwork(c *gin.Context) netip.Addr {
-	address, _ := netip.ParseAddr(c.ClientIP())
-	address = address.Unmap()
-	if address.Is6() && !address.IsLoopback() {
-		return netip.PrefixFrom(address, ipv6PrefixLength).Masked().Addr()
-	}
-	return address
 }

@@ -44,7 +44,7 @@ func NewRouter(server *Server) (http.Handler, error) {
 	handler := api.NewStrictHandlerWithOptions(server, []api.StrictMiddlewareFunc{copyContext}, api.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeBodyError,
 		HandlerErrorFunc:         writeError,
-		ResponseErrorHandlerFunc: writeError,
+		ResponseErrorHandlerFunc: writeResponseError,
 	})
 	api.RegisterHandlersWithOptions(router, handler, api.GinServerOptions{ErrorHandler: writeParameterError})
 	return router, nil

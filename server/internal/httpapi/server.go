@@ -11,13 +11,10 @@ import (
 	"leselicht/server/internal/circulation"
 	"leselicht/server/internal/config"
 	"leselicht/server/internal/covers"
-	"leselicht/server/internal/httpapi/api"
 )
 
 // Server implements the generated server interface.
 type Server struct {
-	api.StrictServerInterface
-
 	Config config.Config
 	Logger *slog.Logger
 	// ObserveRequest records one finished request for the metrics.

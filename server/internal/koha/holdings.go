@@ -76,6 +76,9 @@ func mapHoldings(items []holdingItem, holds []patronHold) domain.Holdings {
 			// The fork's fee rule reads only the item's own not-for-loan flag.
 			if !isMissing && row.NotForLoan == 0 {
 				holdings.UnloanedLendableCount++
+				if row.Damaged == 0 {
+					holdings.UnloanedUndamagedCount++
+				}
 			}
 		}
 		if isMissing {

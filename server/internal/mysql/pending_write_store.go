@@ -26,6 +26,15 @@ func (s *PendingWriteStore) InsertPendingWrite(ctx context.Context, memberID, ke
 	return rowCount > 0, err
 }
 
+// HasPendingWrite reports whether the record exists and has not expired at now.
+func (s *PendingWriteStore) HasPendingWrite(ctx context.Context, memberID, key string, now time.Time) (bool, error) {
+	var exists bool
+	err := s.database.GetContext(ctx, &exists,
+		"SELECT EXISTS (SELECT 1 FROM pending_writes WHERE member_id = ? AND key_hash = ? AND expires_at > ?)",
+		memberID, hashWriteKey(key), now)
+	return exists, err
+}
+
 // DeletePendingWrite deletes one record, if it exists.
 func (s *PendingWriteStore) DeletePendingWrite(ctx context.Context, memberID, key string) error {
 	_, err := s.database.ExecContext(ctx,
