@@ -87,7 +87,8 @@ func getRelatorCodes(field Field) []string {
 	if len(codes) > 0 {
 		return codes
 	}
-	for term := range strings.SplitSeq(strings.Join(field.getValues('e'), ","), ",") {
+	_, trailingTerm := cutRoleTerm(field)
+	for term := range strings.SplitSeq(strings.Join(append(field.getValues('e'), trailingTerm), ","), ",") {
 		codes = appendDistinct(codes, getCodeOfTerm(strings.ToLower(trimBrackets(cleanValue(term)))))
 	}
 	return codes

@@ -17,6 +17,8 @@ func TestNamesReadInSpokenOrder(t *testing.T) {
 		"100 1 $aKing, Martin Luther, Jr.":               "Martin Luther King Jr.",
 		"100 1 $aVoss, Ida, 1938-":                       "Ida Voss",
 		"100 1 $aVoss, Uwe <Kapitän> [Hrsg.]":            "Uwe Voss",
+		"100 1 $aVoss, Ute ¬[Verfasserin]¬":              "Ute Voss",
+		"100 1 $aVoss, Jo (Übers.)":                      "Jo Voss",
 		"100 1 $aMozart$DWolfgang Amadeus":               "Wolfgang Amadeus Mozart",
 		"100 0 $aJohannes Paul$bII.$cPapst":              "Johannes Paul II.",
 		"100 0 $aThomas$cvon Aquin, Heiliger":            "Thomas von Aquin",
@@ -51,6 +53,12 @@ func TestPeopleHaveGermanRoles(t *testing.T) {
 		{Name: "A", Role: "Übersetzung"}, {Name: "B", Role: "Illustration"}, {Name: "C", Role: "Sprecher:in"}, {Name: "D"},
 	}
 	assert.Equal(t, expected, title.People)
+}
+
+func TestRoleCanFollowTheName(t *testing.T) {
+	title := mapTitle(t, "700 $aVoss, Ida ¬[Sprecherin]¬")
+
+	assert.Equal(t, []domain.Person{{Name: "Ida Voss", Role: "Sprecher:in"}}, title.People)
 }
 
 func TestPersonWithTwoEntriesIsListedOnce(t *testing.T) {

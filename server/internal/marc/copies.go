@@ -46,18 +46,6 @@ func getCopyStatus(field Field) domain.CopyStatus {
 	}
 }
 
-// mapAddedDate returns the earliest acquisition date (952 $d), so that a replacement copy does not make
-// a title new. Without copies it returns "".
-func mapAddedDate(record Record) domain.Date {
-	var earliest domain.Date
-	for _, value := range record.getValues("952", 'd') {
-		if date := parseDatePrefix(value); date != "" && (earliest == "" || date < earliest) {
-			earliest = date
-		}
-	}
-	return earliest
-}
-
 // parseDatePrefix returns the YYYY-MM-DD date with which text starts, or "".
 func parseDatePrefix(text string) domain.Date {
 	if text == "" {

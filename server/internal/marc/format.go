@@ -20,17 +20,24 @@ var (
 	dataCarrierPattern = regexp.MustCompile(`(?:cd|dvd)-rom|usb-stick`)
 	spokenWordPattern  = regexp.MustCompile(`hörbuch|hörbücher|hörspiel|lesung|audiobook|gelesen von|\bliest\b|sprecher`)
 	ensemblePattern    = regexp.MustCompile(`orchest|philharm|dirig|sopran|\boper`)
-	consolePattern     = regexp.MustCompile(`nintendo|playstation|xbox`)
-	gamePattern        = regexp.MustCompile(
-		`(?:^|[^\pL])(?:(?:brett|karten|würfel|gesellschafts|lege|lern|quiz|konsolen|computer|video)?spiel|` +
-			`spielkarten|spielkt|spielplan|puzzle|jeu|game)(?:[^\pL]|$)`)
+	toniePattern       = regexp.MustCompile(`\btonie`)
 )
+
+// formatsByOnleiheType maps the terms with which Onleihe names a medium in 337 $a.
+var formatsByOnleiheType = map[string]domain.Format{
+	"ebook": domain.FormatEbook, "eaudio": domain.FormatAudiobook, "epaper": domain.FormatMagazine,
+	"emusic": domain.FormatOther, "evideo": domain.FormatOther, "elearning": domain.FormatOther,
+}
 
 // detectFormat goes from the most specific evidence to the least.
 func (e formatEvidence) detectFormat() domain.Format {
 	switch {
+	case e.onleiheFormat != "":
+		return e.onleiheFormat
 	case e.isGame():
 		return domain.FormatGame
+	case e.isTonie():
+		return domain.FormatAudiobook
 	case e.isPeriodical():
 		return domain.FormatMagazine
 	case e.isKit() || e.isDataCarrier():
@@ -60,8 +67,11 @@ func (e formatEvidence) detectAudioFormat() domain.Format {
 }
 
 func (e formatEvidence) detectVideoFormat() domain.Format {
-	isDisc := videoDiscPattern.MatchString(e.medium) ||
-		(e.hasPhysicalCode("vd") || e.hasCarrier("vd")) && !videoTapePattern.MatchString(e.medium)
+	isDiscFormat := func(code string) bool { // 007/04: Blu-ray or DVD.
+		return strings.HasPrefix(code, "v") && strings.IndexByte("sv", getPosition(code, 4)) >= 0
+	}
+	isCodedDisc := e.hasPhysicalCode("vd") || e.hasCarrier("vd") || slices.ContainsFunc(e.physicalCodes, isDiscFormat)
+	isDisc := videoDiscPattern.MatchString(e.medium) || isCodedDisc && !videoTapePattern.MatchString(e.medium)
 	if isDisc && !e.isOnline() {
 		return domain.FormatDVD
 	}
@@ -76,22 +86,9 @@ func (e formatEvidence) isOnline() bool {
 		!e.hasCarrier("nr") && !audioPlayerPattern.MatchString(e.medium)
 }
 
-func (e formatEvidence) isGame() bool {
-	switch e.recordType {
-	case 'r', 'o', 'k':
-		if getPosition(e.fixedData, 33) == 'g' {
-			return true
-		}
-	case 'm':
-		if getPosition(e.fixedData, 26) == 'g' || consolePattern.MatchString(e.medium+" "+e.statement) {
-			return true
-		}
-	case 'i', 'j', 'g', 'c':
-		return false
-	}
-	// A gamebook or a worksheet can have the form term "Spiel" too.
-	return gamePattern.MatchString(e.medium) ||
-		!pagesPattern.MatchString(e.medium) && e.hasGenre(gamePattern) && !e.isOnline()
+func (e formatEvidence) isTonie() bool {
+	return !e.hasPages && (toniePattern.MatchString(e.medium) || strings.Contains(e.medium, "hörfigur") ||
+		strings.Contains(e.medium, "figur") && toniePattern.MatchString(e.title+" "+e.statement))
 }
 
 // isPeriodical is false for a book series and a loose-leaf work (008/21), and for a series of recordings.
@@ -133,11 +130,12 @@ func (e formatEvidence) isAudio() bool {
 		return true
 	}
 	return !e.hasPrintedPart() && (e.hasContent("spw") || e.hasContent("prm") || e.hasCarrier("sd") ||
-		e.hasPhysicalCode("s") || audioDiscPattern.MatchString(e.medium) || audioPlayerPattern.MatchString(e.medium))
+		e.hasPhysicalCode("s") || audioDiscPattern.MatchString(e.medium) || audioPlayerPattern.MatchString(e.medium) ||
+		spokenWordPattern.MatchString(e.medium))
 }
 
 func (e formatEvidence) isSpokenWord() bool {
-	if e.recordType == 'i' || e.hasGenre(spokenWordPattern) {
+	if e.recordType == 'i' || e.hasGenre(spokenWordPattern) || spokenWordPattern.MatchString(e.medium) {
 		return true
 	}
 	if e.hasContent("spw") || e.hasContent("prm") {
@@ -161,7 +159,7 @@ func (e formatEvidence) isAnalogAudio() bool {
 
 // hasPrintedPart is true if the main part is a book, a map or a score; a disc is then its supplement.
 func (e formatEvidence) hasPrintedPart() bool {
-	if pagesPattern.MatchString(e.medium) && !strings.ContainsRune("gijm", rune(e.recordType)) {
+	if e.hasPages && !strings.ContainsRune("gijm", rune(e.recordType)) {
 		return true
 	}
 	isMap := e.recordType == 'e' || e.recordType == 'f'
@@ -175,7 +173,7 @@ func (e formatEvidence) isText() bool {
 	case e.isLanguageMaterial():
 		isOtherCarrier := e.hasPhysicalCode("co") || e.hasPhysicalCode("h") || e.hasCarrier("no")
 		return !isOtherCarrier || e.isOnline() || e.hasCarrier("nc") ||
-			!e.hasCarrier("no") && pagesPattern.MatchString(e.medium)
+			!e.hasCarrier("no") && e.hasPages
 	case e.recordType == 'm':
 		return e.isOnline() && !e.hasContent("cop") && !e.hasContent("cod")
 	default:

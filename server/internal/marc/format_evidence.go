@@ -4,7 +4,12 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+
+	"leselicht/server/internal/domain"
 )
+
+// ekzAgency is field 003 of the records from ekz, the supplier of most public libraries.
+const ekzAgency = "DE-Rt5"
 
 // formatEvidence is what a record says about its medium. No single field is reliable enough alone.
 type formatEvidence struct {
@@ -19,7 +24,14 @@ type formatEvidence struct {
 	// genres are the form terms, without the book trade's subject categories.
 	genres []string
 	// statement is the subtitle, the statement of responsibility, the edition and the performer note.
-	statement       string
+	statement string
+	title     string
+	// platform is the edition and the system details (753), where a console game names its console.
+	platform string
+	// onleiheFormat is empty unless the record has one of Onleihe's media types.
+	onleiheFormat   domain.Format
+	hasPages        bool
+	isEKZRecord     bool
 	hasNarrator     bool
 	isOnleiheRecord bool
 }
@@ -34,6 +46,11 @@ func collectFormatEvidence(record Record) formatEvidence {
 		medium:             joinLowerCase(append(record.getValues("300", 'a'), record.getValue("245", 'h'))...),
 		hasNarrator:        slices.Contains(record.getValues("700", '4'), "nrt"),
 		isOnleiheRecord:    isOnleiheRecord(record),
+		isEKZRecord:        strings.TrimSpace(record.getField("003").Value) == ekzAgency,
+	}
+	evidence.hasPages = pagesPattern.MatchString(evidence.medium)
+	if evidence.isOnleiheRecord {
+		evidence.onleiheFormat = formatsByOnleiheType[strings.ToLower(record.getValue("337", 'a'))]
 	}
 	for field := range record.getFields("007") {
 		evidence.physicalCodes = append(evidence.physicalCodes, field.Value)
@@ -43,7 +60,10 @@ func collectFormatEvidence(record Record) formatEvidence {
 			evidence.genres = append(evidence.genres, strings.ToLower(cleanValue(field.getValue('a'))))
 		}
 	}
-	if evidence.recordType != 'a' {
+	// Koha's editor gives every new record the leader of a book.
+	if evidence.recordType != 'a' || !evidence.hasPages {
+		evidence.title = joinLowerCase(record.getValue("245", 'a'))
+		evidence.platform = joinLowerCase(record.getValue("250", 'a'), record.getValue("753", 'a'))
 		evidence.statement = joinLowerCase(record.getValue("245", 'b'), record.getValue("245", 'c'),
 			record.getValue("250", 'a'), record.getValue("511", 'a'), record.getValue("538", 'a'))
 	}

@@ -26,7 +26,7 @@ func mapPortalURL(record Record, template string) string {
 	var firstLink string
 	for field := range record.getFields("856") {
 		link := getWebLink(field)
-		if link == nil || supplementLabelPattern.MatchString(getLinkLabel(field, "qnz3y")) {
+		if link == nil || supplementLabelPattern.MatchString(getLinkLabel(field, "qnxyz3")) {
 			continue
 		}
 		if lendingHostPattern.MatchString(link.Hostname()) {

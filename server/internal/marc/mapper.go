@@ -71,12 +71,13 @@ func (m Mapper) mapRecordWithID(record Record, titleID string, linkedToILS bool)
 		Audience:    mapAudience(record),
 		IsDigital:   isDigital,
 		CoverLink:   mapCoverLink(record),
-		AddedDate:   mapAddedDate(record),
 	}
 	if isDigital {
 		title.PortalURL = mapPortalURL(record, m.PortalURLTemplate)
 	}
-	return domain.CatalogRecord{Title: title, Copies: mapCopies(record, titleID)}, nil
+	mapped := domain.CatalogRecord{Title: title, Copies: mapCopies(record, titleID)}
+	mapped.Title.AddedDate = mapAddedDate(record, mapped)
+	return mapped, nil
 }
 
 func validateRecord(record Record, titleID string) error {

@@ -168,3 +168,15 @@ func TestCoverLinkIsTheLinkLabelledAsCover(t *testing.T) {
 
 	assert.Equal(t, "https://a.example/1.jpg", title.CoverLink)
 }
+
+func TestSeriesVolumeCanFollowTheName(t *testing.T) {
+	title := mapTitle(t, "490 $a¬Die¬ Deichgräfin ; 4")
+
+	assert.Equal(t, []domain.Series{{Name: "Die Deichgräfin", Volume: "4"}}, title.Series)
+}
+
+func TestPortalURLSkipsASampleThatOnlyTheInternalNoteNames(t *testing.T) {
+	title := mapTitle(t, "003 DE-Wi27", "856 40$uhttps://static.onleihe.de/1.epub$xLeseprobe", "856 40$uhttps://www.onleihe.de/1")
+
+	assert.Equal(t, "https://www.onleihe.de/1", title.PortalURL)
+}

@@ -8,6 +8,7 @@ import (
 var (
 	// nameQualifierPattern matches what older rules append to a name: "<Hamburg>", "[Hrsg.]", "(1950-)".
 	nameQualifierPattern = regexp.MustCompile(` ?(?:<[^>]*>|\[[^\]]*\.\]|\(\d[^)]*\))`)
+	trailingTermPattern  = regexp.MustCompile(`^(.*[^,]) [\[(]([^\])]+)[\])]$`)
 	bynamePattern        = regexp.MustCompile(`^(?:von|van|vom|zu|der|de|da|di|du|of) [^,]+`)
 )
 
@@ -16,7 +17,8 @@ func isPersonField(field Field) bool { return strings.HasSuffix(field.Tag, "00")
 
 // formatName returns the name in a heading as it is spoken.
 func formatName(field Field) string {
-	name := cleanName(field.getValue('a'))
+	heading, _ := cutRoleTerm(field)
+	name := cleanName(heading)
 	if name == "" {
 		return ""
 	}
@@ -27,6 +29,19 @@ func formatName(field Field) string {
 		name = joinNonEmpty(", ", name, cleanName(unit))
 	}
 	return name
+}
+
+// cutRoleTerm splits a personal name that ends with its role, as in "Voss, Ida ¬[Sprecherin]¬".
+func cutRoleTerm(field Field) (heading, term string) {
+	heading = field.getValue('a')
+	if !isPersonField(field) || !strings.ContainsAny(heading, "[(") {
+		return heading, ""
+	}
+	match := trailingTermPattern.FindStringSubmatch(cleanValue(heading))
+	if match == nil || getCodeOfTerm(strings.ToLower(match[2])) == "" {
+		return heading, ""
+	}
+	return match[1], match[2]
 }
 
 func cleanName(text string) string {

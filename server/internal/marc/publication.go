@@ -91,11 +91,12 @@ func mapSeries(record Record) []domain.Series {
 func collectSeries(record Record, tags ...string) []domain.Series {
 	var series []domain.Series
 	for field := range record.getFields(tags...) {
-		volume, _ := cutSubtitle(cleanValue(field.getValue('v')))
-		entry := domain.Series{
-			Name:   cleanPhrase(cmp.Or(field.getValue('t'), field.getValue('a'))),
-			Volume: cleanPartName(volume, 'n'),
+		name, numbering := cmp.Or(field.getValue('t'), field.getValue('a')), field.getValue('v')
+		if before, after, _ := strings.Cut(name, " ; "); numbering == "" && strings.ContainsAny(after, "0123456789") {
+			name, numbering = before, after
 		}
+		volume, _ := cutSubtitle(cleanValue(numbering))
+		entry := domain.Series{Name: cleanPhrase(name), Volume: cleanPartName(volume, 'n')}
 		if strings.Trim(entry.Name, ".") != "" && !slices.Contains(series, entry) {
 			series = append(series, entry)
 		}

@@ -35,7 +35,7 @@ func mapTitleStatement(record Record) titleStatement {
 		var part, subtitle string
 		switch subfield.Code {
 		case 'a':
-			part, subtitle = cutSubtitle(cleanValue(subfield.Value))
+			part, subtitle = cutSubtitle(removeAuthorStatement(record, cleanValue(subfield.Value)))
 		case 'n', 'p':
 			part, subtitle = cutSubtitle(cutResponsibility(subfield.Value))
 			part = cleanPartName(part, subfield.Code)
@@ -55,6 +55,16 @@ func mapTitleStatement(record Record) titleStatement {
 		sortTitle: getSortTitle(field, title),
 		subtitle:  strings.Join(subtitles, partSeparator),
 	}
+}
+
+// removeAuthorStatement removes " / Ida Voss" where a cataloguer has typed it into 245 $a in place of $c.
+// Any other text after a slash belongs to the title, as in "Schriftenreihe / Stadtarchiv".
+func removeAuthorStatement(record Record, titleProper string) string {
+	title, statement, hasSlash := strings.Cut(titleProper, " / ")
+	if hasSlash && statement == formatName(record.getField("100")) {
+		return title
+	}
+	return titleProper
 }
 
 func cutSubtitle(text string) (title, subtitle string) {

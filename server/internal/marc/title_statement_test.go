@@ -33,6 +33,10 @@ func TestMapRecordCleansTitle(t *testing.T) {
 	}
 }
 
+func TestTitleOmitsAnAuthorWhoWasTypedIntoIt(t *testing.T) {
+	assert.Equal(t, "Ebbe", mapTitle(t, "100 1 $aVoss, Ida", "245 10$aEbbe / Ida Voss").Title)
+}
+
 func TestMapRecordCleansSubtitle(t *testing.T) {
 	for subfields, expected := range map[string]string{
 		"$aEbbe :$bRoman /$cHanna Brodersen.": "Roman",
