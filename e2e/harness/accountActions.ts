@@ -23,11 +23,22 @@ export async function submitLogin(
 
 /** Adds the cards on the Account tab, which then shows the last one. */
 export async function addCards(page: Page, ...logins: Login[]): Promise<void> {
+  const managerButton = getByName(page, 'button', 'Ausweise verwalten');
   await openTab(page, 'Konto');
+  await getByName(page, 'heading', 'Konto').waitFor();
   for (const login of logins) {
-    await press(page, 'Ausweis hinzufügen');
+    // The chip row moves while it scrolls to a new card, so its add button can miss a click.
+    const hasCard = await managerButton.isVisible();
+    if (hasCard) {
+      await managerButton.click();
+    }
+    await getByName(page, 'button', 'Ausweis hinzufügen').click();
     await submitLogin(page, login);
-    await getByName(page, 'button', 'Ausweis anzeigen').waitFor();
+    if (hasCard) {
+      await getByName(page, 'heading', 'Ausweise').waitFor();
+      await press(page, 'Zurück');
+    }
+    await managerButton.waitFor();
   }
 }
 
