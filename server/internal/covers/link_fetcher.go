@@ -58,19 +58,19 @@ func (f *linkFetcher) fetchImage(ctx context.Context, link string) ([]byte, erro
 	response, err := f.client.Do(request)
 	if err != nil {
 		// The unwrapped error omits the link, which tells what a member looks at.
-		return nil, fmt.Errorf("fetch a cover from %s: %w", request.URL.Host, errors.Unwrap(err))
+		return nil, newUnavailableError(fmt.Errorf("fetch a cover from %s: %w", request.URL.Host, errors.Unwrap(err)))
 	}
 	defer func() { _ = response.Body.Close() }()
 
 	if response.StatusCode >= http.StatusInternalServerError || response.StatusCode == http.StatusTooManyRequests {
-		return nil, fmt.Errorf("fetch a cover from %s: HTTP %d", request.URL.Host, response.StatusCode)
+		return nil, newUnavailableError(fmt.Errorf("fetch a cover from %s: HTTP %d", request.URL.Host, response.StatusCode))
 	}
 	if response.StatusCode != http.StatusOK {
 		return nil, domain.ErrNoCover
 	}
 	content, err := io.ReadAll(io.LimitReader(response.Body, maxSourceBytes+1))
 	if err != nil {
-		return nil, fmt.Errorf("read a cover from %s: %w", request.URL.Host, err)
+		return nil, newUnavailableError(fmt.Errorf("read a cover from %s: %w", request.URL.Host, err))
 	}
 	if len(content) > maxSourceBytes {
 		return nil, domain.ErrNoCover

@@ -21,6 +21,8 @@ const (
 	minSourceSide = 2
 	// maxSourcePixels bounds the memory for decoding, which the file size does not.
 	maxSourcePixels = 12_000_000
+	// maxSourceSide bounds the memory for scaling, which grows with the length of a side.
+	maxSourceSide = 8000
 )
 
 var errUnusableImage = errors.New("content is not an image of a supported format and size")
@@ -28,7 +30,8 @@ var errUnusableImage = errors.New("content is not an image of a supported format
 // resizeImage returns a JPEG image within maxWidth and maxHeight. It never enlarges.
 func resizeImage(original []byte) ([]byte, error) {
 	size, _, err := image.DecodeConfig(bytes.NewReader(original))
-	if err != nil || min(size.Width, size.Height) < minSourceSide || size.Width > maxSourcePixels/size.Height {
+	if err != nil || min(size.Width, size.Height) < minSourceSide || max(size.Width, size.Height) > maxSourceSide ||
+		size.Width*size.Height > maxSourcePixels {
 		return nil, errUnusableImage
 	}
 	source, _, err := image.Decode(bytes.NewReader(original))

@@ -3,13 +3,10 @@ package covers
 
 import (
 	"context"
-	"errors"
 	"log/slog"
 	"time"
 
-	"golang.org/x/sync/semaphore"
 	"golang.org/x/sync/singleflight"
-	"golang.org/x/time/rate"
 
 	"leselicht/server/internal/domain"
 )
@@ -18,20 +15,7 @@ const (
 	imageLifetime = 7 * 24 * time.Hour
 	// absenceLifetime lets a cover appear that the library adds after cataloguing the title.
 	absenceLifetime = 24 * time.Hour
-
-	// These bounds protect the ILS, and the memory that decoding needs.
-	maxConcurrentLoads = 2
-	maxPendingLoads    = 200
-	loadsPerSecond     = 20
-	loadBurst          = 60
-	loadTimeout        = 12 * time.Second
 )
-
-var errTooManyLoads = &domain.Error{
-	Code:    domain.CodeUnavailable,
-	Message: "Das Cover kann gerade nicht geladen werden.",
-	Cause:   errors.New("too many covers are being loaded"),
-}
 
 // ILSSource is the part of domain.CatalogSource that supplies covers.
 type ILSSource interface {
@@ -53,12 +37,10 @@ type Dependencies struct {
 // Service loads, resizes and caches covers. It is safe for concurrent use.
 type Service struct {
 	Dependencies
-	cache        diskCache
-	links        *linkFetcher
-	loads        singleflight.Group
-	pendingLoads *semaphore.Weighted
-	activeLoads  *semaphore.Weighted
-	loadRate     *rate.Limiter
+	cache  diskCache
+	links  *linkFetcher
+	loads  singleflight.Group
+	bounds loadBounds
 }
 
 // NewService creates the cache directory when it first stores a cover.
@@ -67,9 +49,7 @@ func NewService(dependencies Dependencies) *Service {
 		Dependencies: dependencies,
 		cache:        diskCache{directory: dependencies.CacheDirectory},
 		links:        newLinkFetcher(dependencies.Hosts),
-		pendingLoads: semaphore.NewWeighted(maxPendingLoads),
-		activeLoads:  semaphore.NewWeighted(maxConcurrentLoads),
-		loadRate:     rate.NewLimiter(loadsPerSecond, loadBurst),
+		bounds:       newLoadBounds(),
 	}
 }
 
@@ -155,51 +135,6 @@ func (s *Service) isExpired(entry cacheEntry) bool {
 		lifetime = absenceLifetime
 	}
 	return s.Now().Sub(entry.storedAt) >= lifetime
-}
-
-func (s *Service) loadWithinBounds(ctx context.Context, source origin) ([]byte, error) {
-	if !s.pendingLoads.TryAcquire(1) {
-		return nil, errTooManyLoads
-	}
-	defer s.pendingLoads.Release(1)
-	ctx, cancel := context.WithTimeout(ctx, loadTimeout)
-	defer cancel()
-	if s.loadRate.Wait(ctx) != nil || s.activeLoads.Acquire(ctx, 1) != nil {
-		return nil, errTooManyLoads
-	}
-	defer s.activeLoads.Release(1)
-	return s.loadImage(ctx, source)
-}
-
-// loadImage prefers the ILS's image to the link. It returns no bytes and no error only if both have none.
-func (s *Service) loadImage(ctx context.Context, source origin) ([]byte, error) {
-	var ilsErr, linkErr error
-	var content []byte
-	if source.ilsTitleID != "" {
-		content, ilsErr = convertCover(s.ILS.GetCover(ctx, source.ilsTitleID))
-	}
-	if content == nil && source.link != "" {
-		content, linkErr = convertCover(s.links.fetchImage(ctx, source.link))
-	}
-	if content != nil {
-		return content, nil
-	}
-	return nil, errors.Join(ilsErr, linkErr)
-}
-
-// convertCover maps both a missing and an unusable image to no bytes, because a retry cures neither.
-func convertCover(original []byte, fetchErr error) ([]byte, error) {
-	if errors.Is(fetchErr, domain.ErrNoCover) {
-		return nil, nil
-	}
-	if fetchErr != nil {
-		return nil, fetchErr
-	}
-	content, err := resizeImage(original)
-	if errors.Is(err, errUnusableImage) {
-		return nil, nil
-	}
-	return content, err
 }
 
 // TrimCache deletes the oldest covers until the cache is within its size limit.

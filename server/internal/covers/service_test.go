@@ -140,6 +140,7 @@ func TestGetCoverRemembersThatAReplyIsUnusable(t *testing.T) {
 		"redirect loop":   http.RedirectHandler("/1.png", http.StatusFound),
 		"HTML":            serveContent([]byte("<html></html>")),
 		"single pixel":    serveContent(encodePNG(t, 1, 1)),
+		"too long a side": serveContent(encodePNG(t, 2, 8001)),
 		"too many bytes":  serveContent(append(encodePNG(t, 20, 30), make([]byte, maxSourceBytes)...)),
 		"truncated image": serveContent(encodePNG(t, 20, 30)[:50]),
 	} {
@@ -183,6 +184,15 @@ func TestOutageIsNotRememberedAsAbsence(t *testing.T) {
 
 	require.ErrorContains(t, err, "HTTP 503")
 	assert.True(t, f.service.MayHaveCover(f.title))
+}
+
+func TestOutageOfAHostIsNoInternalError(t *testing.T) {
+	host := startImageHost(t, http.NotFoundHandler())
+	host.isDown.Store(true)
+
+	_, err := newFixture(t, host, host).getCover(t)
+
+	assert.Equal(t, domain.CodeUnavailable, domain.GetErrorCode(err))
 }
 
 func TestGetCoverServesAnExpiredImageDuringAnOutage(t *testing.T) {
