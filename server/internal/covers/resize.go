@@ -43,7 +43,12 @@ func resizeImage(original []byte) ([]byte, error) {
 	resized := image.NewRGBA(image.Rect(0, 0, scaleSide(size.Width), scaleSide(size.Height)))
 	// JPEG has no transparency.
 	draw.Draw(resized, resized.Bounds(), image.White, image.Point{}, draw.Src)
-	draw.BiLinear.Scale(resized, resized.Bounds(), source, source.Bounds(), draw.Over, nil)
+	if scale < 1 {
+		draw.BiLinear.Scale(resized, resized.Bounds(), source, source.Bounds(), draw.Over, nil)
+	} else {
+		// Scaling by 1 would take longer than decoding and encoding together.
+		draw.Draw(resized, resized.Bounds(), source, source.Bounds().Min, draw.Over)
+	}
 
 	var encoded bytes.Buffer
 	if err := jpeg.Encode(&encoded, resized, &jpeg.Options{Quality: jpegQuality}); err != nil {
