@@ -25,12 +25,19 @@ const seed = 1
 type Dataset struct {
 	CatalogPath string
 	Queries     []Query
+	// The search benchmark leaves the imported catalog in DatabaseName, and its index in DataDirectory.
+	DatabaseName  string
+	DataDirectory string
 }
 
 // PrepareDataset generates the catalog and its queries unless cacheDirectory has them.
 func PrepareDataset(cacheDirectory string, titleCount int) (Dataset, error) {
 	directory := filepath.Join(cacheDirectory, strconv.Itoa(titleCount))
-	data := Dataset{CatalogPath: filepath.Join(directory, "catalog.mrc")}
+	data := Dataset{
+		CatalogPath:   filepath.Join(directory, "catalog.mrc"),
+		DatabaseName:  fmt.Sprintf("leselicht_searchbench_%d", titleCount),
+		DataDirectory: filepath.Join(directory, "data"),
+	}
 	queriesPath := filepath.Join(directory, "queries.json")
 	content, err := os.ReadFile(queriesPath)
 	if errors.Is(err, fs.ErrNotExist) {
