@@ -23,8 +23,8 @@ import (
 // The values with which testdata/schema_version_4.sql was written.
 const (
 	storedSessionSecret = "session-secret-of-32-bytes-for-tests"
-	storedToken         = "eyJhbGciOiJIUzI1NiIsInR5cCI6IkpXVCJ9.eyJleHAiOjE3OTk2ODE1NjUsImp0aSI6IkkyNDVQRUFYTUY1V1JJUlc2WTVQWllUQkk1In0." +
-		"g9LoqvA2fDuTmNmjjP3aZi2QJERFHu7mh7PNjWyxqbI"
+	storedToken         = "eyJhbGciOiJIUzI1NiIsInR5cCI6IkpXVCJ9.eyJleHAiOjE3OTk2ODIwNDQsImp0aSI6IjczUjdRUkJPNlVQWTNEN0pGWlpHVFZEMzZGIn0." +
+		"Kdlyi1R48OByLrbwikeZsI4uBwVA4LRDyOdwuyHbFbc"
 	storedMemberID   fakekoha.ID = 7
 	storedCardNumber             = "A1000"
 	// limitedCardNumber has five failed logins.
@@ -33,15 +33,15 @@ const (
 	unconfirmedTitleID fakekoha.ID = 4
 )
 
-// newStoredTime returns a time in the minute in which the fixture was written.
-func newStoredTime(second, microsecond int) time.Time {
-	return time.Date(2027, time.January, 11, 3, 32, second, microsecond*1000, time.UTC)
+// newStoredTime returns a time in the hour in which the fixture was written.
+func newStoredTime(minute, second, microsecond int) time.Time {
+	return time.Date(2027, time.January, 11, 3, minute, second, microsecond*1000, time.UTC)
 }
 
 // startOnVersion4 starts the current server on the fixture, just after that was written.
 func startOnVersion4(t *testing.T) (*servertest.Server, *fakekoha.Koha) {
 	t.Helper()
-	now := func() time.Time { return newStoredTime(59, 0) }
+	now := func() time.Time { return newStoredTime(42, 0, 0) }
 	koha := fakekoha.Start(t, fakekoha.Options{Now: now})
 	koha.AddMember(fakekoha.Member{ID: storedMemberID, CardNumber: storedCardNumber})
 	environment := servertest.NewKohaEnvironment(koha.URL, fakekoha.ClientID, fakekoha.ClientSecret)
@@ -110,7 +110,7 @@ func TestVersion4ImportedDigitalTitleKeepsItsPortalLink(t *testing.T) {
 		Title: domain.Title{
 			ID: "eb-77", Title: "Nebelküste", Format: domain.FormatEbook, IsDigital: true, PortalURL: "https://emedien.lindenau.example/eb-77",
 		},
-		UpdatedAt: newStoredTime(44, 984_000),
+		UpdatedAt: newStoredTime(40, 44, 55_000),
 	}
 
 	assert.Equal(t, expected, getStoredRecord(t, "eb-77"))
@@ -131,7 +131,7 @@ func TestVersion4MirrorKeepsItsIDAndRevision(t *testing.T) {
 	actual, err := server.Application.Mirror.GetMirrorState(t.Context())
 
 	require.NoError(t, err)
-	assert.Equal(t, domain.MirrorState{MirrorID: "aa214854-0d6f-11f2-bb7f-02fc00000001", Revision: 6}, actual)
+	assert.Equal(t, domain.MirrorState{MirrorID: "c7b71198-0d70-11f2-bb7f-02fc00000001", Revision: 6}, actual)
 }
 
 func TestVersion4CatalogIsSearchable(t *testing.T) {
@@ -166,10 +166,10 @@ func TestVersion4LoginAttemptsStillLimitTheCard(t *testing.T) {
 func TestVersion4ReservationFeesKeepTheirAmounts(t *testing.T) {
 	server, _ := startOnVersion4(t)
 	expected := []circulation.StoredFee{
-		{ReservationID: "2", Fee: circulation.ReservationFee{Amount: 150}, CreatedAt: newStoredTime(45, 906_624)},
+		{ReservationID: "2", Fee: circulation.ReservationFee{Amount: 150}, CreatedAt: newStoredTime(40, 44, 227_557)},
 		{
 			Order: circulation.OrderKey{TitleID: unconfirmedTitleID.String()},
-			Fee:   circulation.ReservationFee{Amount: 100}, CreatedAt: newStoredTime(45, 966_777),
+			Fee:   circulation.ReservationFee{Amount: 100}, CreatedAt: newStoredTime(40, 44, 236_300),
 		},
 	}
 
@@ -194,7 +194,7 @@ func TestVersion4PendingWriteStillBlocksItsRepetition(t *testing.T) {
 func TestVersion4OperatorAlertIsNotRaisedAgain(t *testing.T) {
 	server, _ := startOnVersion4(t)
 
-	isNew, err := mysql.NewAlertStore(server.Application.Database).InsertAlertKey(t.Context(), "fee-mismatch/1.00/1.50", newStoredTime(59, 0))
+	isNew, err := mysql.NewAlertStore(server.Application.Database).InsertAlertKey(t.Context(), "fee-mismatch/1.00/1.50", newStoredTime(42, 0, 0))
 
 	require.NoError(t, err)
 	assert.False(t, isNew)
@@ -203,13 +203,15 @@ func TestVersion4OperatorAlertIsNotRaisedAgain(t *testing.T) {
 func TestVersion4SyncStateKeepsEveryField(t *testing.T) {
 	server, _ := startOnVersion4(t)
 	expected := domain.SyncState{
-		SyncStatus:        domain.SyncStatus{RefreshedAt: newStoredTime(48, 178_000), FailingSince: newStoredTime(48, 453_000)},
-		Checkpoint:        newStoredTime(48, 0),
-		FullHarvest:       &domain.FullHarvest{Generation: 2, Cursor: "marcxml/2////0/0/3"},
-		NextFullHarvestAt: time.Date(2027, time.January, 17, 0, 0, 0, 0, time.UTC),
-		NextBranchSyncAt:  time.Date(2027, time.January, 11, 3, 47, 48, 147_987_525, time.UTC),
-		ReservedTitleIDs:  []string{"1"},
-		Transfers:         map[string]domain.Allocations{"1": {"M4": domain.CopyInTransit}},
+		SyncStatus:           domain.SyncStatus{RefreshedAt: newStoredTime(40, 46, 263_000), FailingSince: newStoredTime(40, 46, 277_000)},
+		Checkpoint:           newStoredTime(41, 26, 0),
+		FullHarvest:          &domain.FullHarvest{Generation: 2, Cursor: "marcxml/2////0/0/3"},
+		NextFullHarvestAt:    time.Date(2027, time.January, 17, 0, 0, 0, 0, time.UTC),
+		NextBranchSyncAt:     time.Date(2027, time.January, 11, 3, 55, 46, 261_475_147, time.UTC),
+		BacklogCursors:       []string{"marcxml/2/2027-01-11T03:40:16Z///0/0/3"},
+		LastRecheckedTitleID: "1",
+		ReservedTitleIDs:     []string{"1"},
+		Transfers:            map[string]domain.Allocations{"1": {"M4": domain.CopyInTransit}},
 	}
 
 	actual, err := mysql.NewSyncStore(server.Application.Database).GetSyncState(t.Context())
