@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"io"
 	"os"
+	"runtime/debug"
 
 	"leselicht/server/internal/catalog"
 	"leselicht/server/internal/marc"
@@ -14,8 +15,13 @@ import (
 // progressInterval is the number of records between two progress lines.
 const progressInterval = 10_000
 
+// importGCPercent trades memory for time. An import holds only a few batches, so with the default
+// of 100 the collector would run every few megabytes.
+const importGCPercent = 400
+
 // runImport imports every file that it can, and fails at the end if a file or a record was not imported.
 func runImport(ctx context.Context, call invocation) error {
+	debug.SetGCPercent(importGCPercent)
 	importer := catalog.Importer{Writer: call.application.Mirror, Mapper: call.application.Mapper}
 	var total catalog.ImportCounts
 	failedFileCount := 0
@@ -32,6 +38,9 @@ func runImport(ctx context.Context, call invocation) error {
 		fmt.Fprintf(call.stdout, "%s: %s\n", path, formatImportCounts(counts))
 	}
 	fmt.Fprintf(call.stdout, "total: %s\n", formatImportCounts(total))
+	if call.application.Sync != nil && total.AddedCount+total.UpdatedCount > 0 {
+		fmt.Fprintln(call.stderr, "warning: an export from Koha can hold hidden copies and old statuses; run `leselicht sync --full`")
+	}
 	switch {
 	case ctx.Err() != nil:
 		return errors.New("interrupted; the counted records are saved, and the same command completes the import")

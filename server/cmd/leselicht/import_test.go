@@ -3,14 +3,14 @@ package main
 import (
 	"os"
 	"path/filepath"
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"leselicht/server/dev/fakekoha"
 	"leselicht/server/internal/marc/marctest"
-	"leselicht/server/internal/mysql/mysqltest"
+	"leselicht/server/internal/servertest"
 )
 
 var intactRecord = marctest.EncodeISO2709(marctest.NewRecord("001 1", "245 00$aEbbe"))
@@ -22,10 +22,7 @@ func writeImportFile(t *testing.T, content []byte) string {
 }
 
 func runImportCommand(t *testing.T, paths ...string) (status int, stdout, stderr string) {
-	var output, errorOutput strings.Builder
-	environment := map[string]string{"DATABASE_URL": mysqltest.CreateDatabase(t)}
-	status = runCommandLine(t.Context(), append([]string{"import"}, paths...), environment, &output, &errorOutput)
-	return status, output.String(), errorOutput.String()
+	return runWithNewDatabase(t, map[string]string{}, append([]string{"import"}, paths...)...)
 }
 
 func TestImportEndsWithCounts(t *testing.T) {
@@ -52,4 +49,13 @@ func TestImportContinuesAfterMissingFile(t *testing.T) {
 	assert.Equal(t, 1, status)
 	assert.Contains(t, stderr, "missing.mrc: no such file")
 	assert.Contains(t, stdout, "total: 1 read, 1 added")
+}
+
+func TestImportBesideKohaAsksForAFullHarvest(t *testing.T) {
+	koha := fakekoha.Start(t, fakekoha.Options{})
+	environment := servertest.NewKohaEnvironment(koha.URL, fakekoha.ClientID, fakekoha.ClientSecret)
+
+	_, _, stderr := runWithNewDatabase(t, environment, "import", writeImportFile(t, intactRecord))
+
+	assert.Contains(t, stderr, "leselicht sync --full")
 }

@@ -17,6 +17,7 @@ var (
 	yearPattern = regexp.MustCompile(`(?:^|\D)(1[4-9]\d\d|20\d\d)(?:\D|$)`)
 	// unknownValuePattern matches a cataloguer's note that stands in for a missing value.
 	unknownValuePattern = regexp.MustCompile(`(?i)nicht (?:ermittelbar|identifiziert)|not identified|^s\. ?n\.?$`)
+	bracketRemover      = strings.NewReplacer("[", "", "]", "")
 	languageNames       = display.German.Languages()
 )
 
@@ -64,7 +65,7 @@ func mapExtent(record Record) string {
 	if !strings.ContainsAny(extent, "0123456789") || strings.HasSuffix(extent, "-") {
 		return ""
 	}
-	extent = strings.NewReplacer("[", "", "]", "").Replace(extent)
+	extent = bracketRemover.Replace(extent)
 	return joinNonEmpty(" + ", trimPunctuation(extent), cleanPhrase(field.getValue('e')))
 }
 

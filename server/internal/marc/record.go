@@ -3,7 +3,6 @@ package marc
 
 import (
 	"iter"
-	"slices"
 	"strings"
 )
 
@@ -32,11 +31,22 @@ type Subfield struct {
 func (r Record) getFields(tags ...string) iter.Seq[Field] {
 	return func(yield func(Field) bool) {
 		for index := range r.Fields {
-			if slices.Contains(tags, r.Fields[index].Tag) && !yield(r.Fields[index]) {
+			if hasTag(tags, r.Fields[index].Tag) && !yield(r.Fields[index]) {
 				return
 			}
 		}
 	}
+}
+
+// hasTag is slices.Contains for tags. The mapper scans a record some fifty times, and comparing
+// the last byte first spares most calls to the runtime's string comparison.
+func hasTag(tags []string, tag string) bool {
+	for _, candidate := range tags {
+		if len(tag) == 3 && candidate[2] == tag[2] && candidate == tag {
+			return true
+		}
+	}
+	return false
 }
 
 // getField returns the first field with the tag, or the zero Field.

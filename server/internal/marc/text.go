@@ -25,12 +25,31 @@ var (
 
 // cleanText returns NFC text without non-filing markers, markup, invisible characters and redundant spaces.
 func cleanText(text string) string {
+	if isClean(text) {
+		return text
+	}
 	text = strings.Map(dropInvisibleCharacter, text)
-	if strings.ContainsAny(text, "<>¬") {
+	if strings.ContainsAny(text, "<>") || strings.Contains(text, "¬") {
 		text = htmlInlinePattern.ReplaceAllString(markerRemover.Replace(text), "")
 		text = htmlBreakPattern.ReplaceAllString(text, " ")
 	}
 	return norm.NFC.String(strings.Join(strings.Fields(text), " "))
+}
+
+// isClean recognizes, in one pass, the common text that cleanText would not change: ASCII and
+// precomposed Latin letters with single spaces between the words.
+func isClean(text string) bool {
+	previous := ' '
+	for _, character := range text {
+		isPlain := character > ' ' && character <= '~' && character != '<' && character != '>' ||
+			character >= 'À' && character <= 'ž' ||
+			character == ' ' && previous != ' '
+		if !isPlain {
+			return false
+		}
+		previous = character
+	}
+	return previous != ' '
 }
 
 // dropInvisibleCharacter keeps the joiners, on which emoji and Persian spelling depend.

@@ -24,10 +24,15 @@ func (i *xmlInput) ReadByte() (byte, error) {
 	if i.size++; i.size > MaxRecordSize {
 		return 0, errRecordTooLarge
 	}
-	if i.lastByte, i.err = i.source.ReadByte(); i.lastByte == '\n' {
+	next, err := i.source.ReadByte()
+	if err != nil {
+		i.err = err
+	}
+	if next == '\n' {
 		i.line++
 	}
-	return i.lastByte, i.err
+	i.lastByte = next
+	return next, err
 }
 
 // Read exists because xml.NewDecoder takes an io.Reader; the decoder calls only ReadByte.
