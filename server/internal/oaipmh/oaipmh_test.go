@@ -31,6 +31,14 @@ func TestParseResponseReadsADeletedRecord(t *testing.T) {
 	assert.Equal(t, oaipmh.Record{Identifier: "bibliothek.example:60", Deleted: true}, response.Records[0])
 }
 
+func TestParseResponseReadsAListOfIdentifiers(t *testing.T) {
+	response := parseRecording(t, "oai-list-identifiers-page-1")
+
+	require.Len(t, response.Records, 25)
+	assert.Equal(t, oaipmh.Record{Identifier: "bibliothek.example:1"}, response.Records[0])
+	assert.Equal(t, "marcxml/25////0/0/26", response.ResumptionToken)
+}
+
 func TestParseResponseReadsTheMetadataOfASingleRecord(t *testing.T) {
 	response := parseRecording(t, "oai-get-record-e-book")
 
