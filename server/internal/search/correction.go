@@ -7,6 +7,8 @@ import (
 	"unicode/utf8"
 
 	"github.com/bits-and-blooms/bitset"
+
+	"leselicht/server/internal/domain"
 )
 
 const (
@@ -129,7 +131,7 @@ func (s *snapshot) listCorrections(parsed query, evidence evidence, propose prop
 func (s *snapshot) chooseCorrection(corrections []correction) (best query, found bool, err error) {
 	bestScore, comparedCount := 0, 0
 	for _, candidate := range corrections[:min(len(corrections), maxTrialCount)] {
-		list, err := s.findHits(hitRequest{query: candidate.query, order: compareByRelevance, limit: 1})
+		list, err := s.findHits(hitRequest{query: candidate.query, sort: domain.SortRelevance, limit: 1})
 		if err != nil {
 			return query{}, false, err
 		}

@@ -12,7 +12,7 @@ type hitRequest struct {
 	format        domain.Format
 	branchID      string
 	availableOnly bool
-	order         hitOrder
+	sort          domain.SortOrder
 	limit         int
 }
 
@@ -47,14 +47,16 @@ func (s *snapshot) findHits(request hitRequest) (hitList, error) {
 	}
 	formatIndex := slices.Index(domain.Formats, request.format)
 	counts := make([]int, len(domain.Formats))
-	top := topHits{order: request.order, limit: request.limit}
+	top := topHits{order: ordersBySort[request.sort], limit: request.limit}
 	result := hitList{formatCounts: map[domain.Format]int{}}
 
 	err := s.visitMatches(clauses, func(hit match) {
 		counts[hit.attributes.formatIndex]++
 		if request.format == "" || int(hit.attributes.formatIndex) == formatIndex {
 			result.totalCount++
-			hit.score += scoreWholeTitle(&request.query, hit)
+			if request.sort == domain.SortRelevance {
+				hit.score += scoreWholeTitle(&request.query, hit)
+			}
 			top.add(hit)
 		}
 	})

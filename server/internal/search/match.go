@@ -1,18 +1,19 @@
 package search
 
 import (
+	"math"
 	"slices"
 	"sync"
 )
 
-// accumulator is the state of one document while clauses are applied. Its sizes suffice for the
-// 100 words that fit into maxQueryLength.
+// accumulator is the state of one document while clauses are applied. Its counters suffice for
+// the 100 words that fit into maxQueryLength.
 type accumulator struct {
 	// lastClause is the 1-based number of the last clause that scored the document.
 	lastClause uint8
 	// titleWordCount counts the clauses that matched in the title.
 	titleWordCount uint8
-	score          uint32
+	score          uint16
 }
 
 // match is a title that satisfies every required clause.
@@ -97,7 +98,7 @@ func (m segmentMatcher) applyClause(value clause, number, passedCount uint8, can
 					continue
 				}
 				state.lastClause = number
-				state.score += uint32(selection.score)
+				state.score = uint16(min(int(state.score)+selection.score, math.MaxUint16))
 				if selection.inTitle {
 					state.titleWordCount++
 				}

@@ -36,7 +36,7 @@ func (s *Service) SearchTitles(ctx context.Context, request domain.SearchRequest
 		format:        request.Format,
 		branchID:      request.BranchID,
 		availableOnly: request.AvailableOnly,
-		order:         ordersBySort[request.Sort],
+		sort:          request.Sort,
 		limit:         getHitLimit(request.Page),
 	}
 	var list hitList
