@@ -4,6 +4,8 @@ import format1 from './fixtures/phoneStorageFormat1.json';
 import { launchServices } from './launchServices';
 import { createTestEnvironment } from './testEnvironment';
 
+const CORRUPT_TEXT = '{"version":1,"val';
+
 const [anna, jonas] = format1.storage.accounts.value;
 
 /** Where the app holds each stored value that a member would miss. */
@@ -76,14 +78,32 @@ describe('format 1', () => {
 test.each(Object.keys(format1.storage))(
   'the other values survive a launch with a corrupt value "%s"',
   async (corruptKey) => {
-    environment.device.storage.items.set(corruptKey, '{"version":1,"val');
+    environment.device.storage.items.set(corruptKey, CORRUPT_TEXT);
     environment.device.network.setOnline(false);
-    // A cache is deleted once no card refers to it.
-    const isOrphaned = (key) => corruptKey === 'accounts' && key.startsWith('account-data.');
-    const keys = Object.keys(VALUE_READERS).filter((key) => key !== corruptKey && !isOrphaned(key));
+    const keys = Object.keys(VALUE_READERS).filter((key) => key !== corruptKey);
 
     (await launchServices(environment)).stop();
 
     expect(await loadValues(keys)).toMatchObject(getFixtureValues(keys));
   },
 );
+
+test.each(['accounts', 'wishlist'])(
+  'restores the corrupt list "%s" from its backup',
+  async (key) => {
+    environment.device.storage.items.set(key, CORRUPT_TEXT);
+
+    expect(await loadValues([key])).toEqual(getFixtureValues([key]));
+  },
+);
+
+test('deletes no password on a launch with a corrupt list of cards', async () => {
+  const { storage, secrets, network } = environment.device;
+  const expected = new Map(secrets.items);
+  storage.items.set('accounts', CORRUPT_TEXT);
+  network.setOnline(false);
+
+  await launchServices(environment);
+
+  expect(secrets.items).toEqual(expected);
+});

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createSerialQueue } from '../createSerialQueue';
-import { createStoredValue, type StoredValueOptions } from './storedValue';
+import { createStoredList, type StoredListOptions } from './storedList';
+import { createStoredValue, type StoredValue, type StoredValueOptions } from './storedValue';
 
 export interface PersistedState<Value> {
   /** `value` is the default value unless the status is `ready`. */
@@ -20,19 +21,19 @@ export interface PersistedStore<Value> extends Omit<StoreApi<PersistedState<Valu
   update(transform: (value: Value) => Value): Promise<void>;
 }
 
-export function createPersistedStore<Value>(
-  options: StoredValueOptions<Value> & { defaultValue: Value },
+function createStoreFor<Value>(
+  storedValue: Pick<StoredValue<Value>, 'read' | 'write'>,
+  defaultValue: Value,
 ): PersistedStore<Value> {
-  const storedValue = createStoredValue(options);
   const enqueue = createSerialQueue();
   const { setState, ...store } = createStore<PersistedState<Value>>(() => ({
     status: 'loading',
-    value: options.defaultValue,
+    value: defaultValue,
   }));
 
   async function getLoadedValue(): Promise<Value> {
     if (store.getState().status !== 'ready') {
-      setState({ status: 'ready', value: (await storedValue.read()) ?? options.defaultValue });
+      setState({ status: 'ready', value: (await storedValue.read()) ?? defaultValue });
     }
     return store.getState().value;
   }
@@ -53,4 +54,17 @@ export function createPersistedStore<Value>(
         }
       }),
   };
+}
+
+export function createPersistedStore<Value>(
+  options: StoredValueOptions<Value> & { defaultValue: Value },
+): PersistedStore<Value> {
+  return createStoreFor(createStoredValue(options), options.defaultValue);
+}
+
+/** For a list whose loss the member would have to repair. See `createStoredList`. */
+export function createPersistedListStore<Entry>(
+  options: StoredListOptions<Entry>,
+): PersistedStore<Entry[]> {
+  return createStoreFor(createStoredList(options), []);
 }

@@ -1,19 +1,12 @@
-import { z } from 'zod';
-
 import type { KeyValueStorage } from '../../../core/device/deviceServices';
-import { createPersistedStore } from '../../../core/storage/persistedStore';
+import { createPersistedListStore } from '../../../core/storage/persistedStore';
 import { accountSchema, type Account } from '../domain/account';
 
 export type AccountStore = ReturnType<typeof createAccountStore>;
 
 /** The stored cards, in the order in which they were added. It holds no secret. */
 export function createAccountStore(storage: KeyValueStorage) {
-  const store = createPersistedStore<Account[]>({
-    storage,
-    key: 'accounts',
-    schema: z.array(accountSchema),
-    defaultValue: [],
-  });
+  const store = createPersistedListStore({ storage, key: 'accounts', entrySchema: accountSchema });
 
   return {
     ...store,

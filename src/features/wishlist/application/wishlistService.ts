@@ -4,7 +4,10 @@ import type { ApiClient } from '../../../core/api/apiClient';
 import { zAvailabilityList } from '../../../core/api/generated/zod.gen';
 import type { DeviceServices } from '../../../core/device/deviceServices';
 import { logError } from '../../../core/logError';
-import { createPersistedStore } from '../../../core/storage/persistedStore';
+import {
+  createPersistedListStore,
+  createPersistedStore,
+} from '../../../core/storage/persistedStore';
 import type { TitleSummary } from '../../catalog/domain/titles';
 import {
   createWishlistEntry,
@@ -28,11 +31,10 @@ export function createWishlistService({
   api,
   device: { storage, clock, ids },
 }: WishlistDependencies) {
-  const entries = createPersistedStore<WishlistEntry[]>({
+  const entries = createPersistedListStore({
     storage,
     key: 'wishlist',
-    schema: z.array(wishlistEntrySchema),
-    defaultValue: [],
+    entrySchema: wishlistEntrySchema,
   });
   const availability = createPersistedStore<AvailabilitySnapshot | null>({
     storage,
