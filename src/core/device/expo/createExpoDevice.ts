@@ -18,10 +18,12 @@ import { createNotifications } from './notifications';
 import { screenPrivacy } from './screenPrivacy';
 import { secrets } from './secrets';
 import { sharing } from './sharing';
+import { reloadOnTimeZoneChange } from './timeZoneReload';
 
 /** Call it once, in the entry's global scope: later, the splash screen is already hidden. */
 export function createExpoDevice(): DeviceServices {
   SplashScreen.preventAutoHideAsync().catch(logError('keep the splash screen visible'));
+  reloadOnTimeZoneChange(appState);
 
   return {
     storage: AsyncStorage,
