@@ -78,6 +78,25 @@ test.each([
   expect(accounts.sync.status.getState()[getAccount().id]?.isSyncing).toBe(expected);
 });
 
+test('replaces a sync that the suspension of the app interrupted', async () => {
+  const environment = await createEnvironmentWithCard();
+  const { api, device } = environment;
+  const { getFailures, refresh } = await launchAccounts(environment);
+  api.clearRequests();
+  api.hold(() => device.clock.now() < new Date('2027-03-01T09:00:10Z'));
+  const interruptedSync = refresh();
+  await api.waitForRequests('all', 4);
+  device.appState.setStatus('background');
+  device.clock.advance(10_000);
+
+  device.appState.setStatus('active');
+  const resumedSync = refresh();
+  device.clock.advance(5_000);
+  await Promise.all([interruptedSync, resumedSync]);
+
+  expect(getFailures()).toEqual({});
+});
+
 test('does not overwrite a cache that could not be read', async () => {
   const environment = await createEnvironmentWithCard();
   const { storage } = environment.device;

@@ -158,6 +158,16 @@ export function createAccountSync({ api, device, store, cache, sessions }: SyncD
     await Promise.all(store.getState().value.map((account) => syncAccount(account.id)));
   }
 
+  function cancelAll(): void {
+    [...activeRuns.keys()].forEach(cancelSync);
+  }
+
+  /** A sync that began before a suspension or on a lost connection would end in a timeout. */
+  function restartAll(): void {
+    cancelAll();
+    void syncAll();
+  }
+
   /** Syncs now, on each return from the background and on each reconnection. */
   function start(): Unsubscribe {
     let wasInBackground = device.appState.getStatus() === 'background';
@@ -166,15 +176,15 @@ export function createAccountSync({ api, device, store, cache, sessions }: SyncD
         wasInBackground = true;
       } else if (appStatus === 'active' && wasInBackground) {
         wasInBackground = false;
-        void syncAll();
+        restartAll();
       }
     });
-    const unsubscribeNetwork = device.network.subscribe(() => void syncAll());
+    const unsubscribeNetwork = device.network.subscribe(restartAll);
     void syncAll();
     return () => {
       unsubscribeAppState();
       unsubscribeNetwork();
-      [...activeRuns.keys()].forEach(cancelSync);
+      cancelAll();
     };
   }
 
