@@ -80,6 +80,16 @@ test('does not repeat a login with a wrong password, also after a restart', asyn
   expect(getLoans()).toHaveLength(3);
 });
 
+test('does not repeat a login with a wrong password while the disk is full', async () => {
+  const environment = await createChangedPassword();
+  environment.device.storage.failNext('write', { key: 'accounts', count: Infinity });
+  const { refresh } = await launchAccounts(environment);
+
+  await refresh();
+
+  expect(environment.api.getRequests('createSession')).toHaveLength(1);
+});
+
 test('signs a card in again with the stored password when the member retries', async () => {
   const environment = await createRevokedSession();
   environment.api.state.members.anna.isBlocked = true;

@@ -41,11 +41,21 @@ function createSignInError({ kind, message }: SignInProblem): UserError {
 /** Supplies requests with a session token and logs in silently when the token has expired. */
 export function createSessionManager({ api, clock, store, vault }: SessionDependencies) {
   const lastAttempts = new Map<string, LoginAttempt>();
+  /** Rejections that could not be stored, as on a full disk. They must still prevent a login. */
+  const unstoredRejections = new Map<string, SignInProblem>();
 
   async function setSignInProblem(accountId: string, signInProblem: SignInProblem | null) {
     if (store.findAccount(accountId)?.signInProblem !== signInProblem) {
       await store.updateAccount(accountId, { signInProblem });
     }
+  }
+
+  async function recordLoginProblem(accountId: string, problem: SignInProblem): Promise<void> {
+    if (problem.kind === 'rejected') {
+      unstoredRejections.set(accountId, problem);
+    }
+    await setSignInProblem(accountId, problem);
+    unstoredRejections.delete(accountId);
   }
 
   function getUsableAccount(accountId: string): Account {
@@ -81,7 +91,7 @@ export function createSessionManager({ api, clock, store, vault }: SessionDepend
         throw error;
       }
       const problem = toSignInProblem(serverProblem);
-      await setSignInProblem(accountId, problem);
+      await recordLoginProblem(accountId, problem);
       throw createSignInError(problem);
     }
   }
@@ -102,6 +112,10 @@ export function createSessionManager({ api, clock, store, vault }: SessionDepend
     accountId: string,
     request: (token: string) => Promise<Reply>,
   ): Promise<Reply> {
+    const unstoredRejection = unstoredRejections.get(accountId);
+    if (unstoredRejection !== undefined) {
+      await recordLoginProblem(accountId, unstoredRejection);
+    }
     const account = getUsableAccount(accountId);
     const attemptAtStart = lastAttempts.get(accountId);
     const outdatedAttempt = attemptAtStart?.isSettled ? attemptAtStart : undefined;
