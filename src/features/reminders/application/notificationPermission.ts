@@ -5,8 +5,6 @@ import type { DeviceServices } from '../../../core/device/deviceServices';
 import type { NotificationPermission } from '../../../core/device/notifications';
 import { createStoredValue } from '../../../core/storage/storedValue';
 
-export type PermissionStore = ReturnType<typeof createPermissionStore>;
-
 /** A read-only zustand store of the notification permission. The app asks for it only once. */
 export function createPermissionStore({
   notifications,

@@ -235,6 +235,19 @@ describe('schedule', () => {
       expect(getFireTimes()).toEqual(['2027-03-09T08:00:00.000Z']);
     },
   );
+
+  test('keeps no title under a new lock while the cache cannot be read', async () => {
+    const app = await launchWithCards();
+    app.stop();
+    const key = `account-data.${getFirstAccount(app).id}`;
+    device.storage.failNext('read', { key, count: Infinity });
+    const { accounts } = await launchServices(environment);
+
+    await accounts.lock.setEnabled(true);
+    await flushDeviceTasks();
+
+    expect(JSON.stringify(device.notifications.getScheduled())).not.toContain('Momo');
+  });
 });
 
 describe('permission', () => {

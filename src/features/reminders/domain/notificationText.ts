@@ -28,3 +28,7 @@ export function createNotificationText(
     body: shownLines.join('\n'),
   };
 }
+
+export function isConcealedText({ body }: NotificationText): boolean {
+  return body === LOCKED_BODY;
+}

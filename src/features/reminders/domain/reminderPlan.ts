@@ -4,10 +4,10 @@ import type { ScheduledNotification } from '../../../core/device/notifications';
 import { addCalendarDays, formatDate, type CalendarDate } from '../../../core/format/dates';
 import { formatCount } from '../../../core/format/numbers';
 import type { CardSnapshot, NotificationContext } from './notificationContext';
-import { createNotificationText } from './notificationText';
+import { createNotificationText, isConcealedText } from './notificationText';
 
 /** iOS holds 64 scheduled notifications. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 
 const REMINDER_TIME = '09:00';
 
@@ -52,9 +52,9 @@ function planReminders(
   }
   const reminders = context.cards.flatMap((card) => {
     if (!card.isReadable) {
-      return scheduled.filter(
-        ({ target }) => target.screen === 'loans' && target.accountId === card.account.id,
-      );
+      return scheduled
+        .filter(({ target }) => target.screen === 'loans' && target.accountId === card.account.id)
+        .filter((reminder) => !context.isLockEnabled || isConcealedText(reminder));
     }
     // A reminder whose time has passed is never scheduled, but one that is still pending stays:
     // Android delivers late, and a change of the time zone can move 09:00 into the past.
