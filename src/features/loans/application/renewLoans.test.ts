@@ -1,4 +1,5 @@
 import { buildLoan } from '../../../../dev/fake-api/builders';
+import { createErrorReply } from '../../../../dev/fake-api/replies';
 import { createEnvironmentWithCard, launchAccounts } from '../../../../test/launchAccounts';
 import { renewLoans } from './renewLoans';
 
@@ -42,4 +43,25 @@ test('keeps the results of the first batch when the second fails', async () => {
 
   const statuses = Object.values(outcomes).map((outcome) => outcome.status);
   expect(statuses).toEqual([...Array(10).fill('renewed'), 'unconfirmed', 'unconfirmed']);
+});
+
+test('reports a declined request as refused, not as unconfirmed', async () => {
+  const { api, accounts, loans } = await launchWithLoans(1);
+  api.fail('renewLoans', createErrorReply(429, 'too_many_requests', 'Zu viele Anfragen.'));
+
+  const outcomes = await renewLoans(accounts, loans);
+
+  expect(Object.values(outcomes)).toEqual([{ status: 'refused', reason: 'Zu viele Anfragen.' }]);
+});
+
+test('reports a renewal as refused if the card cannot sign in', async () => {
+  const { api, accounts, loans } = await launchWithLoans(1);
+  api.state.sessions.clear();
+  api.state.members.anna.password = 'changed';
+
+  const outcomes = await renewLoans(accounts, loans);
+
+  expect(Object.values(outcomes)).toEqual([
+    { status: 'refused', reason: expect.stringMatching(/^Anmeldung nötig/) },
+  ]);
 });

@@ -1,5 +1,6 @@
+import { isRefusal } from '../../../core/api/apiError';
 import type { RenewalResult } from '../../../core/api/generated/types.gen';
-import { getUserMessage } from '../../../core/userError';
+import { getUserMessage, UserError } from '../../../core/userError';
 import type { AccountServices } from '../../accounts/application/accountServices';
 import { getItemKey } from '../../accounts/domain/accountOverview';
 import type { OwnedLoan } from '../domain/loanList';
@@ -21,6 +22,7 @@ async function renewAccountLoans(
 ): Promise<[string, RenewalOutcome][]> {
   const results = new Map<string, RenewalResult>();
   let failureReason = 'Die Bibliothek hat die Verlängerung nicht bestätigt.';
+  let isRefused = false;
   try {
     for (let start = 0; start < loans.length; start += RENEWAL_BATCH_SIZE) {
       const batch = loans.slice(start, start + RENEWAL_BATCH_SIZE).map(({ item }) => item);
@@ -31,6 +33,8 @@ async function renewAccountLoans(
     }
   } catch (error) {
     failureReason = getUserMessage(error);
+    // A `UserError` is a missing sign-in, so the request was not accepted either.
+    isRefused = isRefusal(error) || error instanceof UserError;
   }
 
   sync.applyWrite(accountId, 'loans', (cachedLoans) =>
@@ -39,13 +43,10 @@ async function renewAccountLoans(
 
   return loans.map((loan) => {
     const result = results.get(loan.item.id);
-    const { renewalsUsed } = loan.item;
-    return [
-      getItemKey(loan),
-      result
-        ? toRenewalOutcome(loan.item, result)
-        : { status: 'unconfirmed', reason: failureReason, renewalsUsed },
-    ];
+    const failure: RenewalOutcome = isRefused
+      ? { status: 'refused', reason: failureReason }
+      : { status: 'unconfirmed', reason: failureReason, renewalsUsed: loan.item.renewalsUsed };
+    return [getItemKey(loan), result ? toRenewalOutcome(loan.item, result) : failure];
   });
 }
 
