@@ -36,6 +36,15 @@ async function fetchAccount(login: Login) {
   return { loans, reservations };
 }
 
+/** Does what the staff would do at the desk. `dev/README.md` lists the actions. */
+async function controlKoha(action: string, fields: Record<string, string>): Promise<void> {
+  const response = await fetch(`${getStack().kohaUrl}/_control/${action}`, {
+    method: 'POST',
+    body: JSON.stringify(fields),
+  });
+  assert.ok(response.ok, await response.text());
+}
+
 async function assertRenewed(
   page: Page,
   login: Login,
@@ -151,14 +160,27 @@ test('the account is shown as empty once the last loans are returned at the desk
   const page = await openApp(context);
   await addCards(page, MIA);
   await getByName(page, 'tab', 'Ausleihen 2').waitFor();
-  await fetch(`${getStack().kohaUrl}/_control/check-in`, {
-    method: 'POST',
-    body: JSON.stringify({ cardNumber: MIA.cardNumber }),
-  });
+  await controlKoha('check-in', { cardNumber: MIA.cardNumber });
 
   await page.reload();
   await openTab(page, 'Konto');
 
   await waitForText(page, 'Keine Ausleihen');
   assert.equal(await page.getByText('nicht vollständig geladen').count(), 0);
+});
+
+test('a collected reservation becomes a loan', async (context) => {
+  const page = await openApp(context);
+  const reservation = { cardNumber: MIA.cardNumber, titleId: '5' };
+  await controlKoha('reserve', reservation);
+  await controlKoha('ready-for-pickup', reservation);
+  await addCards(page, MIA);
+  await waitForText(page, '1 abholbereit');
+
+  await controlKoha('check-out', reservation);
+  await page.reload();
+  await openTab(page, 'Konto');
+
+  await getByName(page, 'button', /^Kalte Spur,/).waitFor();
+  await getByName(page, 'tab', 'Vorbestellt').waitFor();
 });
