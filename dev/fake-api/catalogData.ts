@@ -2,7 +2,7 @@ import type { Branch, Library, TitleWithCopies } from '../../src/core/api/genera
 import { addDays, buildDetails, buildTitle } from './builders';
 
 /** "Tod im Weinberg", the only reservable title. */
-export const RESERVABLE_TITLE_ID = '1';
+const RESERVABLE_TITLE_ID = '1';
 
 function buildBranch(id: string, name: string, street: string, weekdays: number[]): Branch {
   return {

@@ -68,7 +68,7 @@ export function CardRow({ isFirst, isLast, children }: CardRowProps) {
   );
 }
 
-export function Divider() {
+function Divider() {
   const colors = useColors();
   return <View style={[styles.divider, { backgroundColor: colors.outlineVariant }]} />;
 }
