@@ -2,14 +2,15 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { LinearGradient } from 'expo-linear-gradient';
 import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CountBadge } from '../components/actions/Chip';
 import { ScalePressable } from '../components/actions/ScalePressable';
+import { tabListProps } from '../components/actions/tabListProps';
+import { BottomScrim } from '../components/layout/BottomScrim';
 import { useIsKeyboardVisible } from '../components/layout/useIsKeyboardVisible';
 import { AppText } from '../components/text/AppText';
+import { CountBadge } from '../components/text/CountBadge';
 import { Icon, type IconName } from '../components/text/Icon';
 import { radii, shadows, spacing } from '../theme/metrics';
 import { useColors } from '../theme/useColors';
@@ -35,13 +36,9 @@ export function Dock({ state, descriptors, navigation, insets }: BottomTabBarPro
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[styles.frame, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
-      <LinearGradient
-        colors={[`${colors.background}00`, colors.background]}
-        locations={[0, 0.6]}
-        style={styles.scrim}
-      />
+      <BottomScrim />
       <View
-        role="tablist"
+        {...tabListProps}
         style={[
           styles.dock,
           { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
@@ -82,8 +79,8 @@ export function Dock({ state, descriptors, navigation, insets }: BottomTabBarPro
                 ]}
               >
                 <Icon name={isActive ? icons.active : icons.inactive} size={22} color={color} />
-                <CountBadge count={Number(tabBarBadge ?? 0)} />
               </View>
+              <CountBadge count={Number(tabBarBadge ?? 0)} style={styles.count} />
               <AppText
                 variant="badge"
                 color={color}
@@ -110,15 +107,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     pointerEvents: 'box-none',
   },
-  // Fades the content out, so that none shows between the dock and the screen's edge.
-  scrim: {
-    position: 'absolute',
-    top: -spacing.sm,
-    left: 0,
-    right: 0,
-    bottom: 0,
-    pointerEvents: 'none',
-  },
   dock: {
     flexDirection: 'row',
     paddingHorizontal: spacing.xs,
@@ -127,6 +115,8 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 9, paddingBottom: spacing.sm },
+  // Anchored on the left, so that a long count grows away from the icon.
+  count: { top: 3, left: '50%', marginLeft: 5 },
   indicator: {
     width: 54,
     height: 32,

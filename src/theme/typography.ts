@@ -14,3 +14,11 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+export const MAX_FONT_SCALE = 2;
+const MAX_SCALED_FONT_SIZE = 34;
+
+/** Large text grows less than body text, as in the system's own type scales, so that its words fit. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / typography[variant].fontSize);
+}

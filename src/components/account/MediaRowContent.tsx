@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PastLoan } from '../../core/api/generated/types.gen';
 import { spacing } from '../../theme/metrics';
-import { Cover } from '../media/Cover';
+import { RowCover } from '../media/RowCover';
 import { AppText } from '../text/AppText';
 import { OwnerLabel } from './OwnerLabel';
 
@@ -18,7 +18,7 @@ interface MediaRowContentProps {
 export function MediaRowContent({ media, ownerName, children }: MediaRowContentProps) {
   return (
     <>
-      <Cover {...media} titleId={media.titleId ?? media.id} size="compact" />
+      <RowCover {...media} titleId={media.titleId ?? media.id} size="compact" />
       <View style={styles.text}>
         <View>
           <OwnerLabel name={ownerName} />

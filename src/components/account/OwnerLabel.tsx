@@ -11,7 +11,7 @@ export function OwnerLabel({ name }: { name: string | undefined }) {
   }
   return (
     <View style={styles.row}>
-      <Icon name="person" size={12} color="primary" />
+      <Icon inline name="person" size={12} color="primary" />
       <AppText variant="badge" color="primary" numberOfLines={1} style={styles.name}>
         {name}
       </AppText>

@@ -4,9 +4,9 @@ import { Chip as PaperChip } from 'react-native-paper';
 
 import { useDevice } from '../../core/device/DeviceContext';
 import { radii, spacing } from '../../theme/metrics';
-import { typography } from '../../theme/typography';
+import { getMaxFontScale, typography } from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
-import { AppText } from '../text/AppText';
+import { COUNT_OVERLAP, CountBadge } from '../text/CountBadge';
 import { Icon, type IconName } from '../text/Icon';
 
 /** At font scale 1. A longer label is truncated, so that the next chip remains in view. */
@@ -48,7 +48,15 @@ export function Chip({
         showSelectedCheck={false}
         disabled={disabled}
         accessibilityLabel={accessibilityLabel}
-        icon={icon && (() => <Icon name={icon} size={16} color={foreground} />)}
+        maxFontSizeMultiplier={getMaxFontScale('label')}
+        icon={
+          icon &&
+          (() => (
+            <View style={styles.icon}>
+              <Icon name={icon} size={16} color={foreground} />
+            </View>
+          ))
+        }
         onPress={() => {
           haptics.play('selection');
           onPress();
@@ -66,25 +74,7 @@ export function Chip({
         {trailingIcon && ' '}
         {trailingIcon && <Icon name={trailingIcon} size={13} color={foreground} />}
       </PaperChip>
-      <CountBadge count={badgeCount} />
-    </View>
-  );
-}
-
-/** A count that overlaps the top right corner of its parent. Hidden at 0 and from screen readers. */
-export function CountBadge({ count }: { count: number }) {
-  const colors = useColors();
-  if (count === 0) {
-    return null;
-  }
-  return (
-    <View
-      aria-hidden
-      style={[styles.count, { backgroundColor: colors.error, borderColor: colors.surface }]}
-    >
-      <AppText variant="badge" color="onError" allowFontScaling={false}>
-        {count > 99 ? '99+' : count}
-      </AppText>
+      <CountBadge count={badgeCount} style={styles.count} />
     </View>
   );
 }
@@ -94,7 +84,6 @@ export function ChipRow({ children, ref }: { children: ReactNode; ref?: Ref<Scro
   return (
     <ScrollView
       ref={ref}
-
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -106,8 +95,6 @@ export function ChipRow({ children, ref }: { children: ReactNode; ref?: Ref<Scro
   );
 }
 
-const COUNT_OVERLAP = 6;
-
 const styles = StyleSheet.create({
   disabled: { opacity: 0.5 },
   chip: { borderRadius: radii.chip + 2 },
@@ -117,20 +104,9 @@ const styles = StyleSheet.create({
     marginLeft: spacing.md,
     marginRight: spacing.md,
   },
+  icon: { marginLeft: 3 },
   labelAfterIcon: { marginLeft: 6 },
-  count: {
-    position: 'absolute',
-    top: -COUNT_OVERLAP,
-    right: -spacing.xs,
-    minWidth: 22,
-    height: 22,
-    paddingHorizontal: spacing.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 11,
-    borderWidth: 2,
-    pointerEvents: 'none',
-  },
+  count: { right: -spacing.xs },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter, marginTop: -COUNT_OVERLAP },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: COUNT_OVERLAP },
 });

@@ -34,7 +34,7 @@ export function TextLink({
       onPress={onPress}
       style={({ pressed }) => [styles.link, pressed && styles.pressed]}
     >
-      {icon && <Icon name={icon} size={16} color={labelColor} />}
+      {icon && <Icon inline name={icon} size={16} color={labelColor} />}
       <AppText
         variant="label"
         color={labelColor}
@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
     maxWidth: '100%',
+    paddingVertical: spacing.sm,
   },
   pressed: { opacity: 0.6 },
   label: { flexShrink: 1, fontWeight: '700', textAlign: 'center' },

@@ -3,14 +3,18 @@ import type { CalendarDate } from '../../core/format/dates';
 import { formatAvailability } from '../../features/catalog/domain/availability';
 import { Badge, type BadgeProps } from '../text/Badge';
 
-const statusAppearances: Record<AvailabilityStatus, Pick<BadgeProps, 'icon' | 'tone'>> = {
+const statusAppearances: Record<
+  AvailabilityStatus,
+  Pick<BadgeProps, 'icon' | 'tone' | 'outlined'>
+> = {
   available: { icon: 'checkmark-circle', tone: 'success' },
   on_loan: { icon: 'time-outline', tone: 'neutral' },
   reserved: { icon: 'bookmark-outline', tone: 'warning' },
   in_transit: { icon: 'swap-horizontal', tone: 'neutral' },
   not_lendable: { icon: 'ban-outline', tone: 'neutral' },
   online: { icon: 'cloud-download-outline', tone: 'info' },
-  no_copies: { icon: 'remove-circle-outline', tone: 'neutral' },
+  // Not a warning: a catalog without copy data has this status on every row.
+  no_copies: { icon: 'albums-outline', outlined: true },
 };
 
 export function AvailabilityBadge({

@@ -8,8 +8,8 @@ import { formatNames } from '../../features/catalog/domain/formats';
 import { formatAuthors, type TitleSummary } from '../../features/catalog/domain/titles';
 import { spacing } from '../../theme/metrics';
 import { RowPressable } from '../layout/RowPressable';
-import { Cover } from '../media/Cover';
 import { FormatBadge } from '../media/FormatBadge';
+import { RowCover } from '../media/RowCover';
 import { AppText } from '../text/AppText';
 import { Badge, type BadgeProps, BadgeRow } from '../text/Badge';
 import { AvailabilityBadge } from './AvailabilityBadge';
@@ -53,7 +53,7 @@ export const TitleRow = memo(function TitleRow({
       aria-label={accessibilityLabel}
       onPress={() => navigation.navigate('TitleDetail', { titleId: title.id, preview: title })}
     >
-      <Cover {...title} titleId={title.id} />
+      <RowCover {...title} titleId={title.id} />
       <View style={styles.content}>
         <View style={{ paddingRight: textInset }}>
           <AppText variant="title" numberOfLines={3}>

@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   },
   title: { marginTop: spacing.sm },
   message: { maxWidth: 320 },
-  action: { marginTop: spacing.md },
+  action: { minWidth: 184, marginTop: spacing.md },
 });

@@ -13,11 +13,11 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { radii, spacing } from '../../theme/metrics';
+import { radii } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
 import { CardList } from '../layout/Card';
 import { rowStyles } from '../layout/RowPressable';
-import { coverDimensions } from '../media/coverDimensions';
+import { coverDimensions, type CoverSize } from '../media/coverDimensions';
 
 interface SkeletonProps {
   /** Names what is loading, such as "Treffer werden geladen". */
@@ -63,16 +63,18 @@ export function SkeletonBlock({ width, height, radius = radii.badge }: SkeletonB
 export function SkeletonRows({
   accessibilityLabel,
   rowCount = 5,
+  coverSize = 'row',
 }: {
   accessibilityLabel: string;
   rowCount?: number;
+  coverSize?: CoverSize;
 }) {
   return (
     <Skeleton accessibilityLabel={accessibilityLabel}>
       <CardList>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={rowStyles.row}>
-            <SkeletonBlock {...coverDimensions.row} />
+            <SkeletonBlock {...coverDimensions[coverSize]} />
             <View style={styles.lines}>
               <SkeletonBlock width={index % 2 === 0 ? '80%' : '62%'} height={16} />
               <SkeletonBlock width="45%" height={12} />
@@ -86,5 +88,5 @@ export function SkeletonRows({
 }
 
 const styles = StyleSheet.create({
-  lines: { flex: 1, gap: spacing.sm },
+  lines: { flex: 1, gap: 6 },
 });

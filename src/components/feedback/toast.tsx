@@ -1,11 +1,16 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { joinParts } from '../../core/format/text';
 import { radii, shadows, spacing } from '../../theme/metrics';
+import { paperThemes } from '../../theme/themes';
 import { useColors } from '../../theme/useColors';
 import { TextLink } from '../actions/TextLink';
+import { rowStyles } from '../layout/RowPressable';
+import { useIsCompactWidth } from '../layout/useCompactLayout';
 import { AppText } from '../text/AppText';
 import type { IconName } from '../text/Icon';
 import { IconTile } from '../text/IconTile';
@@ -24,6 +29,7 @@ interface ToastContent {
   action?: { label: string; onPress: () => void };
 }
 
+const SLIDE_DURATION_MS = 220;
 const VISIBILITY_MS = 4500;
 const VISIBILITY_WITH_ACTION_MS = 8000;
 /** Clears the dock, and the action bar of a stack screen. */
@@ -39,19 +45,28 @@ export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(joinParts([content.title, content.message], '. '));
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastCard({
   props: { tone, title, message, action },
   isVisible,
   hide,
 }: ToastConfigParams<ToastContent>) {
   const colors = useColors();
+  const isCompact = useIsCompactWidth();
   return (
     <View
       aria-hidden={!isVisible}
-      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors[tone] }]}
+      style={[
+        styles.card,
+        isCompact && rowStyles.stacked,
+        { backgroundColor: colors.surfaceVariant, borderColor: colors.outline },
+      ]}
     >
-      <IconTile icon={toneIcons[tone]} tone={tone} />
-      <View style={styles.text}>
+      {!isCompact && <IconTile icon={toneIcons[tone]} tone={tone} />}
+      <View style={!isCompact && styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         {message ? (
           <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={4}>
@@ -73,14 +88,23 @@ function ToastCard({
   );
 }
 
-const toastConfig: ToastConfig = { card: (params) => <ToastCard {...params} /> };
+/** A toast is dark in both themes, so that it stands out from the cards that it covers. */
+const toastConfig: ToastConfig = {
+  card: (params) => (
+    <PaperThemeProvider theme={paperThemes.dark}>
+      <ToastCard {...params} />
+    </PaperThemeProvider>
+  ),
+};
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
   return (
     <Toast
       config={toastConfig}
       position="bottom"
+      animationConfig={{ type: 'timing', duration }}
       bottomOffset={Math.max(insets.bottom, spacing.md) + BOTTOM_OFFSET}
     />
   );
@@ -92,11 +116,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginHorizontal: spacing.gutter,
+    marginHorizontal: spacing.xl,
     padding: spacing.md,
     paddingRight: spacing.lg,
     borderRadius: radii.card,
-    borderWidth: 1,
+    borderWidth: StyleSheet.hairlineWidth,
     boxShadow: shadows.floating,
   },
   text: { flex: 1 },

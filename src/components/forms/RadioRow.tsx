@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/metrics';
 import { RowPressable } from '../layout/RowPressable';
+import { useIsCompactWidth } from '../layout/useCompactLayout';
 import { AppText } from '../text/AppText';
 import { Icon, type IconName } from '../text/Icon';
 
@@ -25,6 +26,13 @@ export function RadioRow({
   onPress,
   disabled,
 }: RadioRowProps) {
+  const isCompact = useIsCompactWidth();
+  const detailText = detail ? (
+    <AppText variant="secondary" color="onSurfaceVariant">
+      {detail}
+    </AppText>
+  ) : null;
+
   return (
     <RowPressable
       role="radio"
@@ -44,12 +52,9 @@ export function RadioRow({
             {description}
           </AppText>
         ) : null}
+        {isCompact && detailText}
       </View>
-      {detail ? (
-        <AppText variant="secondary" color="onSurfaceVariant">
-          {detail}
-        </AppText>
-      ) : null}
+      {!isCompact && detailText}
       <Icon
         name={selected ? 'radio-button-on' : 'radio-button-off'}
         size={24}

@@ -3,6 +3,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useDevice } from '../../core/device/DeviceContext';
 import { MIN_TARGET_SIZE, radii, shadows, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
+import { tabListProps } from '../actions/tabListProps';
+import { useIsCompactWidth } from '../layout/useCompactLayout';
 import { AppText } from '../text/AppText';
 
 interface SegmentedControlProps<Value extends string> {
@@ -18,9 +20,17 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const colors = useColors();
   const { haptics } = useDevice();
+  const isCompact = useIsCompactWidth();
 
   return (
-    <View role="tablist" style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
+    <View
+      {...tabListProps}
+      style={[
+        styles.track,
+        !isCompact && styles.inlineTrack,
+        { backgroundColor: colors.surfaceVariant },
+      ]}
+    >
       {segments.map((segment) => {
         const isSelected = segment.value === value;
         return (
@@ -50,8 +60,9 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  // Segments wrap onto further rows at large font scales instead of clipping their labels.
-  track: { flexDirection: 'row', flexWrap: 'wrap', padding: 3, borderRadius: radii.control },
+  track: { padding: 3, borderRadius: radii.control },
+  // Segments with long counts wrap instead of clipping their labels.
+  inlineTrack: { flexDirection: 'row', flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     minWidth: '27%',

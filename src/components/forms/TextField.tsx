@@ -3,7 +3,8 @@ import { StyleSheet, type TextInput as NativeTextInput, View } from 'react-nativ
 import { TextInput } from 'react-native-paper';
 
 import { radii } from '../../theme/metrics';
-import { useColors } from '../../theme/useColors';
+import { getMaxFontScale } from '../../theme/typography';
+import { useColors, useColorSchemeName } from '../../theme/useColors';
 import { AppText } from '../text/AppText';
 import type { IconName } from '../text/Icon';
 import { IconText } from '../text/IconText';
@@ -29,6 +30,8 @@ export function TextField({ label, error, hint, trailingAction, ...inputProps }:
       </AppText>
       <TextInput
         mode="outlined"
+        keyboardAppearance={useColorSchemeName()}
+        maxFontSizeMultiplier={getMaxFontScale('body')}
         aria-label={label}
         accessibilityHint={error ?? hint}
         error={Boolean(error)}

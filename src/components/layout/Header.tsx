@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme/metrics';
+import { MIN_TARGET_SIZE, spacing } from '../../theme/metrics';
 import { IconButton } from '../actions/IconButton';
 import { AppText } from '../text/AppText';
 
@@ -19,26 +19,22 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, overline, children }: TabHeaderProps) {
   return (
-    <View style={styles.header}>
-      <View style={styles.text}>
-        <AppText
-          variant="secondary"
-          color="onSurfaceVariant"
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        >
-          {overline ?? '\u00A0'}
-        </AppText>
-        <AppText
-          variant="screenTitle"
-          role="heading"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        >
+    <View style={styles.tabHeader}>
+      <AppText
+        variant="secondary"
+        color="onSurfaceVariant"
+        numberOfLines={1}
+        aria-hidden={!overline}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      >
+        {overline ?? '\u00A0'}
+      </AppText>
+      <View style={[styles.row, styles.tabRow]}>
+        <AppText variant="screenTitle" role="heading" numberOfLines={1} style={styles.text}>
           {title}
         </AppText>
+        {children}
       </View>
-      {children}
     </View>
   );
 }
@@ -46,7 +42,7 @@ export function TabHeader({ title, overline, children }: TabHeaderProps) {
 export function StackHeader({ title, children }: { title?: string; children?: ReactNode }) {
   const navigation = useNavigation();
   return (
-    <View style={styles.header}>
+    <View style={[styles.row, styles.stackHeader]}>
       <IconButton
         icon="arrow-back"
         accessibilityLabel="Zurück"
@@ -81,14 +77,10 @@ export function SettingsButton() {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: 10,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  tabHeader: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: 10 },
+  tabRow: { minHeight: MIN_TARGET_SIZE, marginTop: -2 },
+  stackHeader: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: 10 },
   text: { flex: 1 },
   stackTitle: { marginLeft: spacing.xs },
 });

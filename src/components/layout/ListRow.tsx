@@ -6,6 +6,7 @@ import { AppText } from '../text/AppText';
 import { Icon, type IconName } from '../text/Icon';
 import { IconTile } from '../text/IconTile';
 import { RowPressable, rowStyles } from './RowPressable';
+import { useIsCompactWidth } from './useCompactLayout';
 
 interface ListRowProps {
   title: string;
@@ -50,9 +51,10 @@ export function ListRowContent({
   icon,
   tone,
 }: Pick<ListRowProps, 'title' | 'description' | 'icon' | 'tone'>) {
+  const isCompact = useIsCompactWidth();
   return (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isCompact && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         {description ? (

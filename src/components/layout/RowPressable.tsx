@@ -39,4 +39,6 @@ export const rowStyles = StyleSheet.create({
     paddingHorizontal: ROW_INSET,
     paddingVertical: spacing.md,
   },
+  /** Turns the columns of `row` into lines. */
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
 });

@@ -33,11 +33,13 @@ export function useScrollContentStyle(): ViewStyle {
 interface ScreenProps {
   /** Stays fixed above the content. */
   header?: ReactNode;
+  /** Stays fixed below the content, and so directly above an open keyboard. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of a screen: background, top safe area, keyboard avoidance and entrance animation. */
-export function Screen({ header, children }: ScreenProps) {
+export function Screen({ header, footer, children }: ScreenProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
@@ -49,18 +51,20 @@ export function Screen({ header, children }: ScreenProps) {
       <Animated.View entering={FadeInDown.duration(240)} style={styles.fill}>
         {children}
       </Animated.View>
+      {footer}
     </KeyboardAvoidingView>
   );
 }
 
 export function ScrollScreen({
   header,
+  footer,
   contentContainerStyle,
   ...scrollViewProps
 }: ScreenProps & ScrollViewProps) {
   const contentStyle = useScrollContentStyle();
   return (
-    <Screen header={header}>
+    <Screen header={header} footer={footer}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[contentStyle, contentContainerStyle]}

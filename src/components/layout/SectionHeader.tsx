@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
     marginTop: spacing.sm,
     paddingHorizontal: 2,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: spacing.sm },
 });

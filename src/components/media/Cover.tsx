@@ -1,10 +1,8 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import type { MediaFormat } from '../../core/api/generated/types.gen';
 import { shadows } from '../../theme/metrics';
 import { coverDimensions, type CoverSize } from './coverDimensions';
-import { formatIcons } from './FormatBadge';
 import { GeneratedCover } from './GeneratedCover';
 import { useCoverSource } from './useCoverSource';
 
@@ -12,26 +10,19 @@ interface CoverProps {
   titleId: string;
   title: string;
   authors?: readonly string[];
-  format: MediaFormat;
   /** A path on our server. */
   coverUrl: string | null;
   size?: CoverSize;
 }
 
 /** A decorative cover. The generated one shows while the image loads, and if there is none. */
-export function Cover({ titleId, title, authors, format, coverUrl, size = 'row' }: CoverProps) {
+export function Cover({ titleId, title, authors, coverUrl, size = 'row' }: CoverProps) {
   const source = useCoverSource(coverUrl);
   const { width, height, radius } = coverDimensions[size];
 
   return (
     <View aria-hidden style={[styles.frame, { width, height, borderRadius: radius }]}>
-      <GeneratedCover
-        titleId={titleId}
-        title={title}
-        author={authors?.[0]}
-        icon={formatIcons[format]}
-        size={size}
-      />
+      <GeneratedCover titleId={titleId} title={title} author={authors?.[0]} size={size} />
       {source && (
         <Image
           source={source}

@@ -4,10 +4,14 @@ import { StyleSheet, type TextStyle, View } from 'react-native';
 
 import { coverOverlays } from '../../theme/coverColors';
 import { AppText } from '../text/AppText';
-import { Icon, type IconName } from '../text/Icon';
 import { getCoverGradient, getMotifStyles } from './coverDesign';
 import { coverDimensions, type CoverSize } from './coverDimensions';
-import { COVER_LINE_HEIGHT_RATIO, type CoverTextLayout, layOutCoverText } from './coverText';
+import {
+  COVER_LINE_HEIGHT_RATIO,
+  type CoverTextLayout,
+  getInitial,
+  layOutCoverText,
+} from './coverText';
 
 const MIN_FONT_SIZE = 6;
 const MIN_WIDTH_WITH_AUTHOR = 100;
@@ -16,8 +20,6 @@ interface GeneratedCoverProps {
   titleId: string;
   title: string;
   author?: string;
-  /** Drawn in place of a title that does not fit. */
-  icon: IconName;
   size: CoverSize;
 }
 
@@ -25,7 +27,6 @@ export const GeneratedCover = memo(function GeneratedCover({
   titleId,
   title,
   author,
-  icon,
   size,
 }: GeneratedCoverProps) {
   const { width, height } = coverDimensions[size];
@@ -41,6 +42,7 @@ export const GeneratedCover = memo(function GeneratedCover({
     maxFontSize: Math.round(width * 0.15),
     minFontSize: Math.max(MIN_FONT_SIZE, width * 0.075),
   });
+  const initialLayout = { fontSize: Math.round(width * 0.5), lines: [getInitial(title)] };
   const authorLayout =
     author && width >= MIN_WIDTH_WITH_AUTHOR
       ? layOutCoverText(author, {
@@ -62,11 +64,7 @@ export const GeneratedCover = memo(function GeneratedCover({
         <View key={index} style={style} />
       ))}
       <View style={[styles.spine, { width: width * 0.07 }]} />
-      {titleLayout ? (
-        <CoverLines layout={titleLayout} fontWeight="800" />
-      ) : (
-        <Icon name={icon} size={width * 0.34} color="onGradient" />
-      )}
+      <CoverLines layout={titleLayout ?? initialLayout} fontWeight="800" />
       {authorLayout && <CoverLines layout={authorLayout} fontWeight="600" />}
     </LinearGradient>
   );

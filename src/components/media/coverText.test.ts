@@ -1,4 +1,4 @@
-import { estimateTextWidth, layOutCoverText } from './coverText';
+import { estimateTextWidth, getInitial, layOutCoverText } from './coverText';
 
 const box = { width: 84, height: 80, maxFontSize: 15, minFontSize: 9 };
 const longTitle =
@@ -33,3 +33,13 @@ it.each(['Donaudampfschifffahrtsgesellschaft', 'Das Bundesausbildungsförderungs
     expect(layOutCoverText(title, box)).toBeNull();
   },
 );
+
+test.each([
+  ['Konstruktionspraxis', 'K'],
+  ['Der Augentäuscher', 'A'],
+  ['„überlebenskünstler“', 'Ü'],
+  ['Dienstleistungsmanagement', 'D'],
+  ['???', ''],
+])('the initial of "%s" is "%s"', (title, expected) => {
+  expect(getInitial(title)).toBe(expected);
+});

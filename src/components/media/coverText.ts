@@ -94,3 +94,11 @@ export function layOutCoverText(text: string, box: CoverTextBox): CoverTextLayou
   }
   return layout;
 }
+
+const LEADING_ARTICLE = /^(der|die|das|ein|eine|the|a|an)\s+/i;
+
+/** Returns the first letter or digit of `title` after a leading article, or '' if it has none. */
+export function getInitial(title: string): string {
+  const [initial = ''] = /[\p{L}\p{N}]/u.exec(title.replace(LEADING_ARTICLE, '')) ?? [];
+  return initial.toUpperCase();
+}

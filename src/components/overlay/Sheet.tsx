@@ -1,12 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -16,6 +9,7 @@ import { radii, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
 import { IconButton } from '../actions/IconButton';
 import { AppText } from '../text/AppText';
+import { OverlayBody } from './OverlayBody';
 import { useOverlayRegistration } from './OverlayHost';
 
 const SLIDE_DISTANCE = 320;
@@ -35,8 +29,8 @@ interface SheetProps {
 
 /** A bottom sheet. Its content renders in a portal, outside the navigation context. */
 export function Sheet(props: SheetProps) {
-  const { visible, onDismiss, dismissable = true } = props;
-  useOverlayRegistration(visible);
+  const { visible, onDismiss, title, dismissable = true } = props;
+  useOverlayRegistration(visible, title);
   useEffect(() => {
     if (visible) {
       Keyboard.dismiss();
@@ -47,7 +41,8 @@ export function Sheet(props: SheetProps) {
     <Portal>
       <Modal
         visible={visible}
-        onDismiss={onDismiss}
+        // Paper reports VoiceOver's escape gesture even if the modal is not dismissable.
+        onDismiss={dismissable ? onDismiss : undefined}
         dismissable={dismissable}
         overlayAccessibilityLabel="Abbrechen und schließen"
         style={styles.modal}
@@ -99,7 +94,10 @@ function SheetPanel({
         aria-hidden={!visible}
         style={[
           styles.panel,
-          { backgroundColor: colors.background, paddingBottom: insets.bottom + spacing.sm },
+          {
+            backgroundColor: colors.background,
+            paddingBottom: Math.max(insets.bottom, spacing.sm) + spacing.sm,
+          },
           slideStyle,
         ]}
       >
@@ -126,15 +124,12 @@ function SheetPanel({
             </View>
           </View>
         </GestureDetector>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          style={styles.body}
-          contentContainerStyle={styles.bodyContent}
+        <OverlayBody
+          contentStyle={styles.body}
+          footer={footer ? <View style={styles.footer}>{footer}</View> : null}
         >
           {children}
-        </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </OverlayBody>
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -152,14 +147,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
   },
   headerText: { flex: 1, paddingLeft: 2 },
-  body: { flexGrow: 0 },
-  bodyContent: {
+  body: {
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
 });

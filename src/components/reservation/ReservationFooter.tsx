@@ -67,8 +67,12 @@ function FeeStatus({ form: { quote, quoteQuery, isCopyMissing } }: { form: Reser
     );
   }
   return (
-    <View style={[styles.panel, { backgroundColor: colors.surfaceVariant }]}>
-      {!isCopyMissing && <ActivityIndicator color={colors.onSurfaceVariant} aria-hidden />}
+    <View style={[styles.panel, styles.pendingPanel, { borderColor: colors.outlineVariant }]}>
+      {isCopyMissing ? (
+        <Icon name="information-circle-outline" size={22} color="onSurfaceVariant" />
+      ) : (
+        <ActivityIndicator color={colors.onSurfaceVariant} aria-hidden />
+      )}
       <AppText variant="bodyStrong" color="onSurfaceVariant" style={styles.text}>
         {isCopyMissing ? 'Bitte wählen Sie eine Ausgabe.' : 'Gebühr wird abgefragt …'}
       </AppText>
@@ -119,5 +123,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radii.control,
   },
+  // Unfilled, so that it does not look like a second disabled button.
+  pendingPanel: { borderWidth: 1 },
   text: { flex: 1 },
 });

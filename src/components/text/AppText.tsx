@@ -1,7 +1,7 @@
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
-import { type TextVariant, typography } from '../../theme/typography';
+import { getMaxFontScale, type TextVariant, typography } from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
 
 interface AppTextProps extends TextProps {
@@ -21,6 +21,7 @@ export function AppText({
   return (
     <Text
       android_hyphenationFrequency="normal"
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[
         typography[variant],

@@ -24,7 +24,7 @@ export function Badge({ label, icon, tone = 'neutral', outlined }: BadgeProps) {
 
   return (
     <View style={[styles.badge, frame]}>
-      {icon && <Icon name={icon} size={13} color={foreground} />}
+      {icon && <Icon inline name={icon} size={13} color={foreground} />}
       <AppText variant="badge" color={foreground} style={styles.label}>
         {label}
       </AppText>

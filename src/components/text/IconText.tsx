@@ -17,7 +17,7 @@ export function IconText({ icon, text, tone = 'neutral' }: IconTextProps) {
   return (
     <View style={styles.row}>
       <View style={styles.icon}>
-        <Icon name={icon} size={15} color={foreground} />
+        <Icon inline name={icon} size={15} color={foreground} />
       </View>
       <AppText
         variant={tone === 'neutral' ? 'secondary' : 'secondaryStrong'}
@@ -32,6 +32,10 @@ export function IconText({ icon, text, tone = 'neutral' }: IconTextProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
-  icon: { height: typography.secondary.lineHeight, justifyContent: 'center' },
+  icon: {
+    alignSelf: 'flex-start',
+    minHeight: typography.secondary.lineHeight,
+    justifyContent: 'center',
+  },
   text: { flexShrink: 1 },
 });

@@ -34,8 +34,8 @@ export function AccountScreen() {
     <ScrollScreen header={header}>
       {isStoreUnreadable ? (
         <ErrorState
-          title="Ausweise konnten nicht gelesen werden"
-          message="Der Speicher des Geräts ist gerade nicht verfügbar. Es wurde nichts gelöscht."
+          title="Ausweise nicht geladen"
+          message="Der Speicher des Geräts ließ sich nicht lesen. Es wurde nichts gelöscht."
           onRetry={() => void sync.syncAll()}
         />
       ) : (

@@ -7,6 +7,7 @@ import { OfflineBanner } from '../../components/feedback/Banner';
 import { Card } from '../../components/layout/Card';
 import { StackHeader } from '../../components/layout/Header';
 import { ScrollScreen } from '../../components/layout/Screen';
+import { useIsCompactHeight } from '../../components/layout/useCompactLayout';
 import { useIsKeyboardVisible } from '../../components/layout/useIsKeyboardVisible';
 import { AppText } from '../../components/text/AppText';
 import { IconTile } from '../../components/text/IconTile';
@@ -19,14 +20,18 @@ import { spacing } from '../../theme/metrics';
 import { SignInFields } from './signIn/SignInFields';
 import { SignInLinks } from './signIn/SignInLinks';
 
+/** In a lower window, the icon and the large title would push the button out of view. */
+const MIN_HEIGHT_WITH_HERO = 740;
+
 export function AddCardScreen({ navigation, route }: StackScreenProps<'AddCard'>) {
   const { haptics } = useDevice();
   const isOnline = useIsOnline();
   const library = useLibrary();
   const storedAccount = useAccounts().find(({ id }) => id === route.params?.accountId);
   const title = storedAccount ? 'Neu anmelden' : 'Ausweis hinzufügen';
-  // The introduction yields its space, so that the fields and the button fit above the keyboard.
-  const isCompact = useIsKeyboardVisible();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const showsHero = !useIsCompactHeight(MIN_HEIGHT_WITH_HERO) && !isKeyboardVisible;
+  const isButtonFixed = !useIsCompactHeight() && isKeyboardVisible;
 
   // The form lives outside the gate: a lock during a visit to the password manager keeps its text.
   const form = useSignInForm(storedAccount, () => {
@@ -37,18 +42,36 @@ export function AddCardScreen({ navigation, route }: StackScreenProps<'AddCard'>
     }
   });
 
+  const submitButton = (
+    <Button
+      label="Anmelden"
+      disabled={!isOnline}
+      loading={form.submission.isPending}
+      onPress={() => {
+        // The keyboard would cover a failure's banner.
+        Keyboard.dismiss();
+        form.submission.run();
+      }}
+    />
+  );
+
   return (
     <LockGate>
       <ScrollScreen
-        header={<StackHeader title={isCompact ? title : undefined} />}
+        header={<StackHeader title={showsHero ? undefined : title} />}
+        footer={isButtonFixed && <View style={styles.footer}>{submitButton}</View>}
         contentContainerStyle={styles.content}
       >
-        {!isCompact && (
+        {!isKeyboardVisible && (
           <View style={styles.introduction}>
-            <IconTile icon={storedAccount ? 'key-outline' : 'card-outline'} size="large" />
-            <AppText variant="display" role="heading" centered style={styles.title}>
-              {title}
-            </AppText>
+            {showsHero && (
+              <>
+                <IconTile icon={storedAccount ? 'key-outline' : 'card-outline'} size="large" />
+                <AppText variant="display" role="heading" centered style={styles.title}>
+                  {title}
+                </AppText>
+              </>
+            )}
             <AppText color="onSurfaceVariant" centered>
               {storedAccount
                 ? `Geben Sie das aktuelle Passwort für „${storedAccount.displayName}“ ein.`
@@ -60,12 +83,7 @@ export function AddCardScreen({ navigation, route }: StackScreenProps<'AddCard'>
           <SignInFields form={form} isNewCard={!storedAccount} />
           {!isOnline && <OfflineBanner message="Anmelden ist gerade nicht möglich." />}
           <ErrorBanner title="Anmeldung fehlgeschlagen" error={form.submission.error} />
-          <Button
-            label="Anmelden"
-            disabled={!isOnline}
-            loading={form.submission.isPending}
-            onPress={form.submission.run}
-          />
+          {!isButtonFixed && submitButton}
         </Card>
         <SignInLinks />
       </ScrollScreen>
@@ -78,4 +96,5 @@ const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: spacing.xs },
   title: { marginTop: spacing.sm },
   form: { gap: 14 },
+  footer: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 });

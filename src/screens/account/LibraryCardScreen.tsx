@@ -34,14 +34,14 @@ export function LibraryCardScreen() {
             onSelect={chooseAccount}
           />
           <LibraryCard overview={overview} />
-          <ExpiryBanner overview={overview} />
         </>
       )}
     </ScrollScreen>
   );
 }
 
-function LibraryCard({ overview: { account, data } }: { overview: AccountOverview }) {
+function LibraryCard({ overview }: { overview: AccountOverview }) {
+  const { account, data } = overview;
   const library = useLibrary();
   const today = useToday();
   const profile = data.profile?.value;
@@ -68,6 +68,7 @@ function LibraryCard({ overview: { account, data } }: { overview: AccountOvervie
         </View>
         <BarcodeView barcode={barcode} cardNumber={cardNumber} />
       </GradientCard>
+      <ExpiryBanner overview={overview} />
       {barcode ? (
         <Banner
           tone="info"

@@ -77,10 +77,10 @@ function LoanDetails({ account, item }: OwnedLoan) {
       </View>
       {notRenewableReason === null ? (
         <Banner
-          tone="success"
-          icon="refresh-circle"
+          tone="neutral"
+          icon="refresh"
           title="Verlängerbar"
-          message="Wählen Sie das Medium dazu in der Liste Ihrer Ausleihen aus."
+          message="Haken Sie das Medium in Ihren Ausleihen an und tippen Sie auf „Verlängern“."
         />
       ) : (
         <Banner

@@ -106,7 +106,9 @@ function HistoryPlaceholder({ query }: { query: HistoryQuery }) {
     );
   }
   if (query.isPending) {
-    return <SkeletonRows accessibilityLabel="Frühere Ausleihen werden geladen" />;
+    return (
+      <SkeletonRows accessibilityLabel="Frühere Ausleihen werden geladen" coverSize="compact" />
+    );
   }
   return query.data.isKept ? (
     <EmptyState

@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ScalePressable } from '../../components/actions/ScalePressable';
 import { SectionHeader } from '../../components/layout/SectionHeader';
+import { useIsCompactWidth } from '../../components/layout/useCompactLayout';
 import { formatIcons } from '../../components/media/FormatBadge';
 import { AppText } from '../../components/text/AppText';
 import { IconTile } from '../../components/text/IconTile';
@@ -15,8 +16,7 @@ const MIN_TWO_COLUMN_WIDTH = 360;
 
 export function FormatTiles({ onSelect }: { onSelect: (format: MediaFormat) => void }) {
   const colors = useColors();
-  const { width, fontScale } = useWindowDimensions();
-  const tileWidth = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? '48.8%' : '100%';
+  const tileWidth = useIsCompactWidth(MIN_TWO_COLUMN_WIDTH) ? '100%' : '48.8%';
   return (
     <>
       <SectionHeader title="Stöbern" />

@@ -5,6 +5,7 @@ import { ScalePressable } from '../../components/actions/ScalePressable';
 import { Banner } from '../../components/feedback/Banner';
 import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
 import { SectionHeader } from '../../components/layout/SectionHeader';
+import { useIsCompactWidth } from '../../components/layout/useCompactLayout';
 import { Cover } from '../../components/media/Cover';
 import { coverDimensions } from '../../components/media/coverDimensions';
 import { AppText } from '../../components/text/AppText';
@@ -68,12 +69,13 @@ export function NewTitlesShelf() {
 
 function ShelfItem({ title }: { title: CatalogTitle }) {
   const navigation = useNavigation();
+  const isCompact = useIsCompactWidth();
   const formatName = formatNames[title.format].singular;
   return (
     <ScalePressable
       aria-label={joinParts([`Neu: ${title.title}`, title.authors[0], formatName], ', ')}
       onPress={() => navigation.navigate('TitleDetail', { titleId: title.id, preview: title })}
-      style={styles.item}
+      style={[styles.item, isCompact && styles.wideItem]}
     >
       <Cover {...title} titleId={title.id} size="shelf" />
       <View>
@@ -110,4 +112,5 @@ const styles = StyleSheet.create({
   shelfContent: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: 2 },
   skeleton: { flexDirection: 'row', overflow: 'hidden' },
   item: { width: coverDimensions.shelf.width, gap: spacing.sm },
+  wideItem: { width: 2 * coverDimensions.shelf.width },
 });

@@ -4,7 +4,7 @@ import { Searchbar } from 'react-native-paper';
 import type { SearchType } from '../../core/api/generated/types.gen';
 import { MAX_QUERY_LENGTH } from '../../features/catalog/domain/searchCriteria';
 import { radii } from '../../theme/metrics';
-import { useColors } from '../../theme/useColors';
+import { useColors, useColorSchemeName } from '../../theme/useColors';
 
 const placeholders: Record<SearchType, string> = {
   all: 'Titel, Person, Thema, ISBN',
@@ -38,6 +38,7 @@ export function SearchField({ text, type, onChangeText, onSubmit }: SearchFieldP
       clearAccessibilityLabel="Eingabe löschen"
       // Paper keeps an invisible, focusable clear button in an empty field unless `right` is set.
       right={text === '' ? () => null : undefined}
+      keyboardAppearance={useColorSchemeName()}
       autoCapitalize="none"
       autoCorrect={false}
       maxLength={MAX_QUERY_LENGTH}

@@ -94,5 +94,5 @@ export function SearchScreen({ navigation }: TabScreenProps<'Search'>) {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: 10, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  controls: { gap: 10, paddingHorizontal: spacing.gutter, paddingBottom: 6 },
 });

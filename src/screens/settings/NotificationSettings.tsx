@@ -78,11 +78,11 @@ export function NotificationSettings() {
         <SwitchRow
           icon="lock-closed-outline"
           title="Nicht mehr verlängerbar"
-          description="Jemand hat vorbestellt"
+          description="Jemand wartet auf Ihr Medium"
           {...bindSwitch('notifyRenewalBlocked')}
         />
         <SwitchRow
-          icon="heart-outline"
+          icon="notifications-outline"
           title="Wieder im Regal"
           description="Für beobachtete Titel"
           {...bindSwitch('notifyTitleAvailable')}

@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
   day: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.chip,

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/actions/IconButton';
 import { rowStyles } from '../../components/layout/RowPressable';
@@ -12,23 +12,32 @@ interface ReminderDaysRowProps {
   onChange: (dayCount: number) => void;
 }
 
+function describeDayCount(dayCount: number): string {
+  return dayCount === 0 ? 'Am Rückgabetag' : `${formatCount(dayCount, 'Tag', 'Tage')} vorher`;
+}
+
 export function ReminderDaysRow({ dayCount, onChange }: ReminderDaysRowProps) {
+  function changeDayCount(newDayCount: number) {
+    onChange(newDayCount);
+    AccessibilityInfo.announceForAccessibility(describeDayCount(newDayCount));
+  }
+
   return (
     <View style={[rowStyles.row, styles.row]}>
-      <AppText variant="bodyStrong" aria-live="polite" style={styles.label}>
-        {dayCount === 0 ? 'Am Rückgabetag' : `${formatCount(dayCount, 'Tag', 'Tage')} vorher`}
+      <AppText variant="bodyStrong" style={styles.label}>
+        {describeDayCount(dayCount)}
       </AppText>
       <IconButton
         icon="remove"
         accessibilityLabel="Einen Tag später erinnern"
         disabled={dayCount <= MIN_REMINDER_DAYS}
-        onPress={() => onChange(dayCount - 1)}
+        onPress={() => changeDayCount(dayCount - 1)}
       />
       <IconButton
         icon="add"
         accessibilityLabel="Einen Tag früher erinnern"
         disabled={dayCount >= MAX_REMINDER_DAYS}
-        onPress={() => onChange(dayCount + 1)}
+        onPress={() => changeDayCount(dayCount + 1)}
       />
     </View>
   );

@@ -9,7 +9,7 @@ it('names every author of a short list', () => {
 
 it('abbreviates a long list of authors', () => {
   expect(formatAuthors(['Konstantinos Papadimitriou', 'Hanna Brodersen'])).toBe(
-    'Konstantinos Papadimitriou u. a.',
+    'Konstantinos Papadimitriou u.\u00A0a.',
   );
 });
 

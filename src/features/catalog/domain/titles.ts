@@ -23,7 +23,7 @@ export function listNamedAuthors(authors: readonly string[]): readonly string[] 
 
 export function formatAuthors(authors: readonly string[]): string {
   const namedAuthors = listNamedAuthors(authors);
-  return namedAuthors.join(', ') + (namedAuthors.length < authors.length ? ' u. a.' : '');
+  return namedAuthors.join(', ') + (namedAuthors.length < authors.length ? ' u.\u00A0a.' : '');
 }
 
 /** Concatenates pages. A title that a catalog update moved onto a later page is listed once. */

@@ -1,6 +1,6 @@
 import { buildReservation } from '../../../../dev/fake-api/builders';
 import type { Reservation } from '../../../core/api/generated/types.gen';
-import { describeReservationStage, isCancellable } from './reservationList';
+import { describeMissedPickup, describeReservationStage, isCancellable } from './reservationList';
 
 test.each<[string, Partial<Reservation>]>([
   ['Vorbestellt · Platz 2', { queuePosition: 2 }],
@@ -19,4 +19,17 @@ test.each<[Partial<Reservation>, boolean]>([
   [{ status: 'ready_for_pickup', cancellable: true }, false],
 ])('a reservation with %j is cancellable: %s', (fields, expected) => {
   expect(isCancellable(buildReservation({ id: '1', ...fields }))).toBe(expected);
+});
+
+test.each([
+  ['2027-03-08', null],
+  ['2027-03-09', 'Abholfrist endete am 08.03.2027'],
+])('describes a pickup deadline of 8 March on %s as %s', (today, expected) => {
+  const reservation = buildReservation({
+    id: '1',
+    status: 'ready_for_pickup',
+    pickupDeadline: '2027-03-08',
+  });
+
+  expect(describeMissedPickup(reservation, today)).toBe(expected);
 });

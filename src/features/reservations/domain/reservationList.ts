@@ -1,5 +1,5 @@
 import type { Reservation } from '../../../core/api/generated/types.gen';
-import { formatDate } from '../../../core/format/dates';
+import { type CalendarDate, formatDate } from '../../../core/format/dates';
 import { formatMoney, parseCents } from '../../../core/format/money';
 import { joinParts } from '../../../core/format/text';
 import {
@@ -56,6 +56,16 @@ export function describeReservationStage(reservation: Reservation): string {
     case 'cancelled':
       return 'Storniert';
   }
+}
+
+/** Returns the text for a reservation that the ILS still holds after its deadline, else null. */
+export function describeMissedPickup(
+  { status, pickupDeadline }: Reservation,
+  today: CalendarDate,
+): string | null {
+  return status === 'ready_for_pickup' && pickupDeadline !== null && pickupDeadline < today
+    ? `Abholfrist endete am ${formatDate(pickupDeadline)}`
+    : null;
 }
 
 export function describeReservationFee(fee: string): string {

@@ -1,9 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useDialog } from '../../../components/account/useDialog';
 import { Button } from '../../../components/actions/Button';
+import { BottomScrim, SCRIM_OVERHANG } from '../../../components/layout/BottomScrim';
 import { useBottomInset } from '../../../components/layout/Screen';
 import { useIsOnline } from '../../../core/device/DeviceContext';
 import {
@@ -12,11 +12,10 @@ import {
 } from '../../../features/loans/application/renewalStore';
 import type { OwnedLoan } from '../../../features/loans/domain/loanList';
 import { spacing } from '../../../theme/metrics';
-import { useColors } from '../../../theme/useColors';
 import { RenewalDialog } from './RenewalDialog';
 
 /** The space that the list keeps free, so that its end scrolls clear of the button. */
-export const RENEWAL_BAR_HEIGHT = 64;
+export const RENEWAL_BAR_HEIGHT = 68;
 
 interface RenewalBarProps {
   loans: readonly OwnedLoan[];
@@ -27,8 +26,7 @@ interface RenewalBarProps {
 /** The floating "Verlängern (n)" button. Offline it stays visible, to show that it is disabled. */
 export function RenewalBar({ loans, showsOwner, renewalStore }: RenewalBarProps) {
   const isOnline = useIsOnline();
-  const { background } = useColors();
-  const paddingBottom = useBottomInset() + 10;
+  const paddingBottom = useBottomInset() + SCRIM_OVERHANG;
   const state = useStore(renewalStore);
   const selectedLoans = loans.filter((loan) => isLoanSelected(state, loan));
   // The dialog keeps the loans as they were shown, also if a sync changes them meanwhile.
@@ -37,8 +35,8 @@ export function RenewalBar({ loans, showsOwner, renewalStore }: RenewalBarProps)
   return (
     <>
       {(selectedLoans.length > 0 || !isOnline) && (
-        <View style={[styles.bar, { paddingBottom, backgroundColor: background }]}>
-          <LinearGradient colors={[`${background}00`, background]} style={styles.fade} />
+        <View style={[styles.bar, { paddingBottom }]}>
+          <BottomScrim />
           <Button
             label={`Verlängern (${selectedLoans.length})`}
             disabled={!isOnline}
@@ -61,12 +59,4 @@ export function RenewalBar({ loans, showsOwner, renewalStore }: RenewalBarProps)
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: spacing.gutter },
-  fade: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    top: -spacing.lg,
-    height: spacing.lg,
-    pointerEvents: 'none',
-  },
 });

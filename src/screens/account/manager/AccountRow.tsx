@@ -4,10 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/actions/IconButton';
 import { TextLink } from '../../../components/actions/TextLink';
 import { rowStyles } from '../../../components/layout/RowPressable';
+import { useIsCompactWidth } from '../../../components/layout/useCompactLayout';
 import { AppText } from '../../../components/text/AppText';
 import { IconTile } from '../../../components/text/IconTile';
-import type { Account } from '../../../features/accounts/domain/account';
+import { isPasswordRequired, type Account } from '../../../features/accounts/domain/account';
 import { spacing } from '../../../theme/metrics';
+
+/** In a narrower window, the icon and both buttons leave too little width for a name. */
+const MIN_WIDTH_WITH_ICON = 360;
 
 interface AccountRowProps {
   account: Account;
@@ -17,14 +21,18 @@ interface AccountRowProps {
 
 export function AccountRow({ account, onRename, onRemove }: AccountRowProps) {
   const navigation = useNavigation();
+  const showsIcon = !useIsCompactWidth(MIN_WIDTH_WITH_ICON);
   const { id, displayName, cardNumber, signInProblem } = account;
+  const needsPassword = isPasswordRequired(signInProblem);
 
   return (
     <View style={rowStyles.row}>
-      <IconTile
-        icon={signInProblem ? 'key-outline' : 'card-outline'}
-        tone={signInProblem ? 'error' : 'primary'}
-      />
+      {showsIcon && (
+        <IconTile
+          icon={needsPassword ? 'key-outline' : 'card-outline'}
+          tone={needsPassword ? 'error' : 'primary'}
+        />
+      )}
       <View style={styles.text}>
         <AppText variant="title" numberOfLines={3}>
           {displayName}
@@ -37,7 +45,12 @@ export function AccountRow({ account, onRename, onRemove }: AccountRowProps) {
         >
           {cardNumber}
         </AppText>
-        {signInProblem && (
+        {signInProblem && !needsPassword && (
+          <AppText variant="secondary" color="warning">
+            Zurzeit nicht abrufbar
+          </AppText>
+        )}
+        {needsPassword && (
           <View style={styles.link}>
             <TextLink
               label="Anmeldung nötig"

@@ -64,6 +64,7 @@ export function ListFooter({ overviews, section, isEmpty }: ListFooterProps) {
         <SkeletonRows
           accessibilityLabel={`${sectionName} werden geladen`}
           rowCount={isEmpty ? 3 : 1}
+          coverSize="compact"
         />
       )}
       {isEmpty && availability === 'loaded' && <EmptyState {...emptyStates[section]} />}

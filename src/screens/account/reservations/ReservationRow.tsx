@@ -8,16 +8,19 @@ import { showErrorToast } from '../../../components/feedback/showErrorToast';
 import { showToast } from '../../../components/feedback/toast';
 import { ROW_INSET } from '../../../components/layout/Card';
 import { RowPressable } from '../../../components/layout/RowPressable';
+import { useIsCompactWidth } from '../../../components/layout/useCompactLayout';
 import { coverDimensions } from '../../../components/media/coverDimensions';
 import { AppText } from '../../../components/text/AppText';
 import { Badge, BadgeRow, type BadgeProps } from '../../../components/text/Badge';
 import { useIsOnline } from '../../../core/device/DeviceContext';
+import { useToday } from '../../../core/device/useToday';
 import { joinParts } from '../../../core/format/text';
 import { useAsyncAction } from '../../../core/useAsyncAction';
 import { useAccountServices } from '../../../features/accounts/application/AccountsContext';
 import { useLibrary } from '../../../features/library/application/LibraryContext';
 import { resumeReservation } from '../../../features/reservations/application/reservationActions';
 import {
+  describeMissedPickup,
   describeReservationFee,
   describeReservationStage,
   getReservationStage,
@@ -36,6 +39,8 @@ const stageStyles: Record<ReservationStage, Pick<BadgeProps, 'tone' | 'icon'>> =
   cancelled: { tone: 'neutral', icon: 'close-circle-outline' },
 };
 
+const MISSED_PICKUP_STYLE = { tone: 'warning', icon: 'warning' } as const;
+
 interface ReservationActionProps extends OwnedReservation {
   onCancel: (reservation: OwnedReservation) => void;
   onPause: (reservation: OwnedReservation) => void;
@@ -48,7 +53,9 @@ export const ReservationRow = memo(function ReservationRow({
   const navigation = useNavigation();
   const { account, item } = props;
   const ownerName = showsOwner ? account.displayName : undefined;
-  const stage = describeReservationStage(item);
+  const missedPickup = describeMissedPickup(item, useToday());
+  const stage = missedPickup ?? describeReservationStage(item);
+  const stageStyle = missedPickup ? MISSED_PICKUP_STYLE : stageStyles[getReservationStage(item)];
   const details = [item.pickupBranchName, item.fee !== null && describeReservationFee(item.fee)];
 
   return (
@@ -60,7 +67,7 @@ export const ReservationRow = memo(function ReservationRow({
       >
         <MediaRowContent media={item} ownerName={ownerName}>
           <BadgeRow>
-            <Badge label={stage} {...stageStyles[getReservationStage(item)]} />
+            <Badge label={stage} {...stageStyle} />
           </BadgeRow>
           <AppText variant="secondary" color="onSurfaceVariant">
             {joinParts(details)}
@@ -75,6 +82,7 @@ export const ReservationRow = memo(function ReservationRow({
 function ReservationActions({ onCancel, onPause, ...reservation }: ReservationActionProps) {
   const services = useAccountServices();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompactWidth();
   const { item } = reservation;
   const isPauseSupported = useLibrary()?.capabilities.reservationPause === true;
   const canResume = isPauseSupported && item.paused;
@@ -91,7 +99,7 @@ function ReservationActions({ onCancel, onPause, ...reservation }: ReservationAc
     return null;
   }
   return (
-    <View style={styles.actions}>
+    <View style={[styles.actions, !isCompact && styles.besideCover]}>
       {canPause && (
         <TextLink
           label="Pausieren"
@@ -129,6 +137,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: spacing.lg,
     marginTop: -spacing.md,
-    marginLeft: ROW_INSET + coverDimensions.compact.width + spacing.md - 2,
+    paddingLeft: ROW_INSET - 2,
   },
+  besideCover: { marginLeft: coverDimensions.compact.width + spacing.md },
 });

@@ -1,10 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type ScrollHandlerProcessed } from 'react-native-reanimated';
 
 import { Button } from '../../../components/actions/Button';
 import { OfflineBanner } from '../../../components/feedback/Banner';
-import { CardRow } from '../../../components/layout/Card';
+import { CardList, CardRow } from '../../../components/layout/Card';
+import { ListRow } from '../../../components/layout/ListRow';
 import { useScrollContentStyle } from '../../../components/layout/Screen';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { IconText } from '../../../components/text/IconText';
@@ -58,6 +60,7 @@ export function TitleContent({ detail, isOutdated, onRefresh, onScroll }: TitleC
           {copies.length > 0 && (
             <CopiesHeader detail={detail} isOutdated={isOutdated} onRefresh={onRefresh} />
           )}
+          {title.availability.status === 'no_copies' && <NoCopiesCard />}
         </>
       }
       ListFooterComponent={
@@ -75,6 +78,8 @@ export function TitleContent({ detail, isOutdated, onRefresh, onScroll }: TitleC
         </>
       }
       onScroll={onScroll}
+      // Android cannot select text in a list that detaches its clipped rows.
+      removeClippedSubviews={false}
       contentContainerStyle={[contentStyle, { paddingTop }]}
     />
   );
@@ -93,9 +98,27 @@ function CopiesHeader({ detail, isOutdated, onRefresh }: Omit<TitleContentProps,
       {!isOnline && <OfflineBanner message={ageText} style={styles.banner} />}
       {showsAge && (
         <View style={styles.age}>
-          <IconText icon="time-outline" text={`${ageText} Uhr`} />
+          <IconText icon="time-outline" text={ageText} />
         </View>
       )}
+    </>
+  );
+}
+
+function NoCopiesCard() {
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionHeader title="Exemplare" />
+      <CardList>
+        <ListRow
+          icon="albums-outline"
+          tone="neutral"
+          title="Kein Exemplar verzeichnet"
+          description="Die Bibliothek hilft Ihnen gern weiter."
+          onPress={() => navigation.navigate('Branches')}
+        />
+      </CardList>
     </>
   );
 }
