@@ -7,7 +7,7 @@ import { openPhonePage, type PhoneMetrics, REGULAR_PHONE } from '../harness/brow
 import { startWebServer } from '../harness/startWebServer';
 import type { Scene } from './scene';
 
-/** Long enough for the toast's spring, the one animation that reduced motion leaves on. */
+/** Long enough for the fade of a sheet or dialog, which reduced motion leaves on. */
 const ANIMATION_DURATION_MS = 500;
 
 export interface CaptureOptions {

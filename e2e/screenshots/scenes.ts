@@ -1,6 +1,8 @@
 import type { Scene } from './scene';
 import { accountScenes } from './scenes/account';
 import { cardScenes } from './scenes/cards';
+import { demoAccountScenes } from './scenes/demoAccount';
+import { failureScenes } from './scenes/failures';
 import { reservationScenes } from './scenes/reservation';
 import { searchScenes } from './scenes/search';
 import { settingsScenes } from './scenes/settings';
@@ -14,5 +16,7 @@ export const SCENES: Scene[] = [
   ...wishlistScenes,
   ...accountScenes,
   ...cardScenes,
+  ...demoAccountScenes,
   ...settingsScenes,
+  ...failureScenes,
 ];

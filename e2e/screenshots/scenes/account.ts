@@ -13,7 +13,7 @@ const openHistory: Step = tap('Frühere Ausleihen');
 const showMia: Step = (page, api) => addCards(page, api.state.members.mia);
 
 /** Restarts the app after `changeServer`, and waits for `text` on the Account tab. */
-function restartAfter(changeServer: (api: FakeApi) => void, text: string): Step {
+export function restartAfter(changeServer: (api: FakeApi) => void, text: string): Step {
   return async (page, api) => {
     changeServer(api);
     await page.reload();
@@ -22,7 +22,7 @@ function restartAfter(changeServer: (api: FakeApi) => void, text: string): Step 
   };
 }
 
-function changePassword(api: FakeApi): void {
+export function changePassword(api: FakeApi): void {
   api.state.sessions.clear();
   api.state.members.anna.password = 'changed';
 }
@@ -54,6 +54,7 @@ export const accountScenes: Scene[] = [
     showText('Verlängerung nicht bestätigt'),
   ]),
   createScene('account-loan-detail', [showAnna, tap(/^Die stille Zeugin,/)], { narrow }),
+  createScene('account-loan-detail-not-renewable', [showAnna, tap(/^Sommer am Fluss,/)]),
   createScene('account-reservations', [showFamily, openReservations], { narrow }),
   createScene('account-reservations-empty', [
     showMia,
@@ -68,6 +69,19 @@ export const accountScenes: Scene[] = [
   createScene('account-pause-sheet', [showAnna, openReservations, tap('Kalte Spuren pausieren')], {
     narrow,
   }),
+  createScene('account-pause-invalid-date', [
+    showAnna,
+    openReservations,
+    tap('Kalte Spuren pausieren'),
+    (page) => page.getByLabel('Pausieren bis').fill('31.02.2027'),
+    tap('Pausieren'),
+  ]),
+  createScene('account-fees-error', [
+    changeApi((api) => api.fail('listFees')),
+    showMia,
+    openFees,
+    showText('Erneut versuchen'),
+  ]),
   createScene('account-fees', [showFamily, openFees], { narrow }),
   createScene('account-fees-empty', [showMia, openFees, showText('Keine offenen Gebühren')]),
   createScene('account-offline', [showFamily, goOffline]),
@@ -113,6 +127,11 @@ export const accountScenes: Scene[] = [
     showMia,
     openHistory,
     showText('Noch keine früheren Ausleihen'),
+  ]),
+  createScene('account-history-loading', [
+    changeApi((api) => api.hold('listLoanHistory')),
+    showMia,
+    openHistory,
   ]),
   createScene('account-history-error', [
     changeApi((api) => api.fail('listLoanHistory')),

@@ -1,3 +1,4 @@
+import { createErrorReply, type Reply } from '../../../dev/fake-api/replies';
 import { submitLogin } from '../../harness/accountActions';
 import { openTab, setOnline } from '../../harness/actions';
 import type { Scene } from '../scene';
@@ -21,6 +22,23 @@ export const restartLocked: Step[] = [
 const showLock: Step[] = [showAnna, ...restartLocked, (page) => openTab(page, 'Konto')];
 const narrow = true;
 
+const submitValidLogin: Step = (page, api) => submitLogin(page, api.state.members.anna);
+
+function failSignIn(reply?: Reply): Step[] {
+  return [
+    changeApi((api) => api.fail('createSession', reply)),
+    ...openSignIn,
+    submitValidLogin,
+    showText('Anmeldung fehlgeschlagen'),
+  ];
+}
+
+const moveToBackground: Step = (page) =>
+  page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+
 export const cardScenes: Scene[] = [
   createScene('sign-in', openSignIn, { narrow }),
   createScene('sign-in-invalid', [
@@ -32,6 +50,38 @@ export const cardScenes: Scene[] = [
     ...openSignIn,
     (page) => submitLogin(page, { cardNumber: '10000001', password: 'falsch' }),
     showText('Anmeldung fehlgeschlagen'),
+  ]),
+  createScene(
+    'sign-in-blocked',
+    [
+      ...openSignIn,
+      (page, api) => submitLogin(page, api.state.members.blocked),
+      showText('gesperrt'),
+    ],
+    { narrow },
+  ),
+  createScene('sign-in-service-down', failSignIn()),
+  createScene(
+    'sign-in-too-many-attempts',
+    failSignIn(
+      createErrorReply(
+        429,
+        'too_many_attempts',
+        'Zu viele Fehlversuche. Bitte versuchen Sie es in 15 Minuten erneut.',
+      ),
+    ),
+  ),
+  createScene('sign-in-duplicate', [
+    showAnna,
+    tap('Ausweis hinzufügen'),
+    submitValidLogin,
+    showText('bereits gespeichert'),
+  ]),
+  createScene('sign-in-pending', [
+    changeApi((api) => api.hold('createSession')),
+    ...openSignIn,
+    submitValidLogin,
+    (_page, api) => api.waitForRequests('createSession'),
   ]),
   createScene('sign-in-offline', [...openSignIn, (page) => setOnline(page, false)]),
   createScene('cards-manager', [showFamily, openManager], { narrow }),
@@ -63,6 +113,17 @@ export const cardScenes: Scene[] = [
     openBarcode,
   ]),
   createScene('lock', showLock),
+  createScene('lock-privacy-cover', [
+    ...showLock,
+    moveToBackground,
+    showText('Leselicht ist geschützt'),
+  ]),
+  createScene('lock-remove-all', [
+    ...showLock,
+    removePasscode,
+    tap('Entsperren'),
+    tap('Alle Ausweise entfernen'),
+  ]),
   createScene(
     'lock-no-passcode',
     [...showLock, removePasscode, tap('Entsperren'), showText('Kein Gerätecode')],

@@ -66,3 +66,10 @@ export function addSecondPage(api: FakeApi): void {
     );
   }
 }
+
+/** Leaves printed titles without copies, as in a catalog whose export has no copy data. */
+export function removeCopies(api: FakeApi): void {
+  api.state.titles = api.state.titles
+    .filter(({ title }) => !title.isDigital)
+    .map((record) => ({ ...record, copies: [] }));
+}

@@ -2,6 +2,7 @@ import { buildTitle } from '../../../dev/fake-api/builders';
 import { createErrorReply } from '../../../dev/fake-api/replies';
 import { openTab, openTitle, press, setOnline } from '../../harness/actions';
 import type { Scene } from '../scene';
+import { changePassword, restartAfter } from './account';
 import { showAnna, showFamily, showLongAccounts } from './accountData';
 import { changeApi, createScene, showText, tap, type Step } from './accountSteps';
 import { restartLocked } from './cards';
@@ -92,6 +93,11 @@ export const reservationScenes: Scene[] = [
     openSheet(),
     showFee,
     (page) => setOnline(page, false),
+  ]),
+  createScene('reserve-sign-in-needed', [
+    showAnna,
+    restartAfter(changePassword, 'Anmeldung nötig'),
+    openSheet(),
   ]),
   createScene('reserve-locked', [showFamily, ...restartLocked, openSheet()]),
   createScene('reserve-long', [showLongAccounts, openSheet(), showFee], { narrow }),

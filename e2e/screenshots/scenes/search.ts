@@ -9,7 +9,7 @@ import {
   waitForText,
 } from '../../harness/actions';
 import type { Scene } from '../scene';
-import { addLongTitles, addSecondPage } from './catalogData';
+import { addLongTitles, addSecondPage, removeCopies } from './catalogData';
 
 async function showResults(page: Page, query = 'Krimi') {
   await searchFor(page, query);
@@ -91,6 +91,17 @@ export const searchScenes: Scene[] = [
     arrange: addSecondPage,
     act: (page) => showResults(page).then(() => scrollToEnd(page, /^Lenz ermittelt, Fall 16/)),
   },
+  {
+    name: 'search-load-more-error',
+    arrange: addSecondPage,
+    act: async (page, api) => {
+      await showResults(page);
+      api.fail('searchCatalog');
+      await press(page, 'Mehr laden');
+      await scrollToEnd(page, 'Erneut versuchen');
+    },
+  },
+  { name: 'search-no-copies', arrange: removeCopies, act: (page) => showResults(page, 'e') },
   { name: 'search-sheet-format', narrow: true, act: (page) => openSheet(page, /^Format/) },
   { name: 'search-sheet-type', act: (page) => openSheet(page, /^Suchen in/) },
   { name: 'search-sheet-branch', act: (page) => openSheet(page, /^Standort/) },

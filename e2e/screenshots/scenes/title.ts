@@ -103,8 +103,8 @@ export const titleScenes: Scene[] = [
     name: 'demo-title',
     backend: 'demo-library',
     act: (page) =>
-      searchFor(page, 'Krimi')
-        .then(() => press(page, /, Buch, Entliehen/))
+      searchFor(page, 'Nebel über dem Watt')
+        .then(() => press(page, /^Nebel über dem Watt.*, Buch, /))
         .then(() => waitForText(page, 'Angaben')),
   },
 ];
