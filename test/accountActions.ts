@@ -30,6 +30,13 @@ export function toggleLoan(title: string): Promise<void> {
   return press(new RegExp(`^${title} zum Verlängern auswählen`), 'checkbox');
 }
 
+/** Selects the loan and confirms its renewal. It does not wait for the reply. */
+export async function renewLoan(title: string): Promise<void> {
+  await toggleLoan(title);
+  await press('Verlängern (1)');
+  await press('Jetzt verlängern');
+}
+
 /** Delivers both presses before React renders again. */
 export async function pressTwice(name: string): Promise<void> {
   const button = await screen.findByRole('button', { name });

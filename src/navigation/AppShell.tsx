@@ -3,6 +3,7 @@ import { Portal } from 'react-native-paper';
 import { PrivacyCover } from '../components/account/PrivacyCover';
 import { ToastHost } from '../components/feedback/toast';
 import { OverlayHost } from '../components/overlay/OverlayHost';
+import { useIsLocked } from '../features/accounts/application/AccountsContext';
 import { useSettings } from '../features/settings/application/SettingsContext';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { RootNavigator } from './RootNavigator';
@@ -16,7 +17,8 @@ export function AppShell() {
           <RootNavigator />
         </OverlayHost>
       </Portal.Host>
-      <ToastHost />
+      {/* The key discards a toast that is still shown when the lock engages. */}
+      <ToastHost key={String(useIsLocked())} />
       <PrivacyCover />
     </ThemeProvider>
   );

@@ -4,14 +4,15 @@ import type { Reservation, TitleWithCopies } from '../../core/api/generated/type
 import { useDevice } from '../../core/device/DeviceContext';
 import { useAccounts, useIsLocked } from '../../features/accounts/application/AccountsContext';
 import { useAccountChoice } from '../../features/accounts/application/useAccountOverviews';
+import { isPasswordRequired } from '../../features/accounts/domain/account';
 import type { AccountOverview } from '../../features/accounts/domain/accountOverview';
 import { useReservationForm } from '../../features/reservations/application/useReservationForm';
 import { spacing } from '../../theme/metrics';
 import { AccountChips } from '../account/AccountChips';
 import { LockNotice } from '../account/LockNotice';
+import { useAccountToast } from '../account/useAccountToast';
 import type { DialogProps } from '../account/useDialog';
 import { Banner } from '../feedback/Banner';
-import { showToast } from '../feedback/toast';
 import { Sheet } from '../overlay/Sheet';
 import { ReservationFooter } from './ReservationFooter';
 import { BranchChoice, CopyChoice, FieldGroup } from './ReservationOptions';
@@ -44,10 +45,10 @@ function AccountReservationSheet({
   onChooseAccount,
 }: AccountReservationSheetProps) {
   const { haptics } = useDevice();
+  const showAccountToast = useAccountToast();
   const accounts = useAccounts();
   const isLocked = useIsLocked();
-  const passwordProblem =
-    account.signInProblem?.kind === 'temporary' ? null : account.signInProblem;
+  const passwordProblem = isPasswordRequired(account.signInProblem) ? account.signInProblem : null;
   const form = useReservationForm({
     detail,
     account,
@@ -59,7 +60,11 @@ function AccountReservationSheet({
   function reportSuccess({ pickupBranchName }: Reservation): void {
     onClose();
     haptics.play('success');
-    showToast({ tone: 'success', title: 'Vorbestellt', message: `Abholort: ${pickupBranchName}` });
+    showAccountToast({
+      tone: 'success',
+      title: 'Vorbestellt',
+      message: `Abholort: ${pickupBranchName}`,
+    });
   }
 
   return (

@@ -209,6 +209,15 @@ describe('reservation list', () => {
     expect(await screen.findByText('Vorbestellt · Platz 2')).toBeOnTheScreen();
   });
 
+  test('disables the cancellation if the connection is lost while its dialog is open', async () => {
+    const environment = await openReservations();
+    await press('Kalte Spuren stornieren');
+
+    await setOnline(environment, false);
+
+    expect(screen.getByRole('button', { name: 'Stornieren' })).toBeDisabled();
+  });
+
   test('disables its actions offline', async () => {
     const environment = await openReservations();
     await screen.findByText('Pausieren');

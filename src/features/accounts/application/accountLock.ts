@@ -79,5 +79,9 @@ export function createAccountLock({ device, store }: LockDependencies) {
     };
   }
 
-  return { status, unlock: () => authenticate('Konto entsperren'), setEnabled, start };
+  function isLocked(): boolean {
+    return isLockEnabled(store.getState().value) && !status.getState().isAuthenticated;
+  }
+
+  return { status, isLocked, unlock: () => authenticate('Konto entsperren'), setEnabled, start };
 }

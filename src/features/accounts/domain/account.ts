@@ -33,6 +33,11 @@ export function isLockEnabled(accounts: readonly Account[]): boolean {
   return accounts.some((account) => account.biometricLock);
 }
 
+/** False after an outage or a rate limit, because the next sync repeats that login. */
+export function isPasswordRequired(problem: SignInProblem | null): boolean {
+  return problem !== null && problem.kind !== 'temporary';
+}
+
 export function isCardStored(accounts: readonly Account[], cardNumber: string): boolean {
   return accounts.some((account) => account.cardNumber.toUpperCase() === cardNumber.toUpperCase());
 }

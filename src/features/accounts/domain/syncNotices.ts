@@ -1,4 +1,4 @@
-import type { Account } from './account';
+import { isPasswordRequired, type Account } from './account';
 import type { SectionName } from './accountData';
 import type { AccountOverview } from './accountOverview';
 
@@ -20,8 +20,8 @@ function getSyncProblem(
   section: SectionName,
 ): SyncProblem | null {
   if (account.signInProblem) {
-    const { kind, message } = account.signInProblem;
-    return { kind: kind === 'temporary' ? 'sign_in_failed' : 'password_required', reason: message };
+    const kind = isPasswordRequired(account.signInProblem) ? 'password_required' : 'sign_in_failed';
+    return { kind, reason: account.signInProblem.message };
   }
   // A failed loan list is reported in every section, because a missed due date costs money.
   const failure = failures[section] ?? failures.loans;

@@ -1,6 +1,7 @@
 import type { Loan, Reservation } from '../../../core/api/generated/types.gen';
 import { countDaysBetween, formatDate, toCalendarDate } from '../../../core/format/dates';
 import { formatCount } from '../../../core/format/numbers';
+import { isPasswordRequired } from '../../accounts/domain/account';
 import type { CardSnapshot, NotificationContext } from '../../reminders/domain/notificationContext';
 import { getReminderTime } from '../../reminders/domain/reminderPlan';
 import type { Settings } from '../../settings/domain/settings';
@@ -89,8 +90,7 @@ const signInRequired: NoticeTopic = {
       : [
           {
             key: 'sign-in',
-            // The next sync repeats a login that failed because of an outage.
-            state: signInProblem.kind === 'temporary' ? 'pending' : 'reportable',
+            state: isPasswordRequired(signInProblem) ? 'reportable' : 'pending',
             line: 'Bitte melden Sie den Ausweis erneut an, damit Ihre Erinnerungen aktuell bleiben.',
           },
         ],

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { OwnerLabel } from '../../../components/account/OwnerLabel';
+import { useAccountToast } from '../../../components/account/useAccountToast';
 import type { DialogProps } from '../../../components/account/useDialog';
 import { Banner } from '../../../components/feedback/Banner';
-import { showToast } from '../../../components/feedback/toast';
 import { CardList } from '../../../components/layout/Card';
 import { rowStyles } from '../../../components/layout/RowPressable';
 import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog';
 import { AppText } from '../../../components/text/AppText';
-import { useDevice } from '../../../core/device/DeviceContext';
+import { useDevice, useIsOnline } from '../../../core/device/DeviceContext';
 import { formatCents, formatMoney, parseCents } from '../../../core/format/money';
 import { formatCount } from '../../../core/format/numbers';
 import { useAsyncAction } from '../../../core/useAsyncAction';
@@ -38,6 +38,8 @@ export function RenewalDialog({
 }: RenewalDialogProps) {
   const services = useAccountServices();
   const { haptics } = useDevice();
+  const showAccountToast = useAccountToast();
+  const isOnline = useIsOnline();
   const feeCents = sumRenewalFeeCents(loans);
 
   const renewal = useAsyncAction(async () => {
@@ -46,7 +48,7 @@ export function RenewalDialog({
     onOutcomes(outcomes);
     onClose();
     haptics.play(summary.tone);
-    showToast(summary);
+    showAccountToast(summary);
   });
 
   return (
@@ -57,6 +59,7 @@ export function RenewalDialog({
       message="Die neue Frist legt die Bibliothek fest."
       confirmLabel={feeCents > 0 ? 'Gebührenpflichtig verlängern' : 'Jetzt verlängern'}
       loading={renewal.isPending}
+      confirmDisabled={!isOnline}
       onConfirm={renewal.run}
       onCancel={onClose}
     >

@@ -4,6 +4,7 @@ import { Banner } from '../../../components/feedback/Banner';
 import { showToast } from '../../../components/feedback/toast';
 import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog';
 import { isRefusal } from '../../../core/api/apiError';
+import { useIsOnline } from '../../../core/device/DeviceContext';
 import { formatMoney } from '../../../core/format/money';
 import { useAsyncAction } from '../../../core/useAsyncAction';
 import { useAccountServices } from '../../../features/accounts/application/AccountsContext';
@@ -16,6 +17,7 @@ export function CancelDialog({
   onClose,
 }: DialogProps & { reservation: OwnedReservation }) {
   const services = useAccountServices();
+  const isOnline = useIsOnline();
   const { title, fee, feeCharged } = reservation.item;
   const cancellation = useAsyncAction(async () => {
     await cancelReservation(services, reservation);
@@ -33,6 +35,7 @@ export function CancelDialog({
       confirmLabel="Stornieren"
       cancelLabel="Behalten"
       loading={cancellation.isPending}
+      confirmDisabled={!isOnline}
       onConfirm={cancellation.run}
       onCancel={onClose}
     >
