@@ -1,8 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildLoan, buildPastLoan } from '../../../dev/fake-api/builders';
-import { openAccount, pressTwice, pullToRefresh, toggleLoan } from '../../../test/accountActions';
-import { advanceClock, openTab, press, renderApp } from '../../../test/renderApp';
+import { openAccount, pressTwice, renewLoan, pullToRefresh } from '../../../test/accountActions';
+import {
+  advanceClock,
+  enterText,
+  leaveAndReturn,
+  openTab,
+  press,
+  renderApp,
+  setOnline,
+} from '../../../test/renderApp';
 import { storeCards } from '../../../test/storeCards';
 import { createTestEnvironment } from '../../../test/testEnvironment';
 import { setTimeZone } from '../../../test/timeZone';
@@ -68,9 +76,7 @@ describe('renewal', () => {
       await openAccount(environment, 'anna');
       expect(screen.getByText(/^bis 10\.03\.2027/)).toBeOnTheScreen();
 
-      await toggleLoan('Titel 1');
-      await press('Verlängern (1)');
-      await press('Jetzt verlängern');
+      await renewLoan('Titel 1');
 
       expect(await screen.findByText('Verlängert bis 10.03.2027')).toBeOnTheScreen();
     },
@@ -105,14 +111,61 @@ describe('renewal', () => {
     await openAccount(environment, 'anna');
     await screen.findByText('1 Medium bald fällig');
     environment.api.hold('renewLoans');
-    await toggleLoan('Der Garten der Stille');
-    await press('Verlängern (1)');
-    await press('Jetzt verlängern');
+    await renewLoan('Der Garten der Stille');
     await environment.api.waitForRequests('renewLoans');
 
     await advanceClock(environment, 15_000);
 
     expect(await screen.findByText('Verlängert bis 01.04.2027')).toBeOnTheScreen();
+  });
+
+  test('disables confirm if the connection is lost while the dialog is open', async () => {
+    const environment = await createTestEnvironment();
+    await openAccount(environment, 'anna');
+    await press('Alle fälligen auswählen');
+    await press('Verlängern (2)');
+
+    await setOnline(environment, false);
+
+    expect(screen.getByRole('button', { name: 'Jetzt verlängern' })).toBeDisabled();
+  });
+
+  test('does not show an earlier result on the next visit', async () => {
+    const environment = await createTestEnvironment();
+    await openAccount(environment, 'anna');
+    await renewLoan('Der Garten der Stille');
+    await screen.findByText('Verlängert bis 01.04.2027');
+
+    await leaveAndReturn(environment, HOUR_MS);
+
+    expect(screen.queryByText(/^Verlängert bis/)).toBeNull();
+  });
+
+  test('drops the refusal "Anmeldung nötig" once the new password is entered', async () => {
+    const environment = await createTestEnvironment();
+    await openAccount(environment, 'anna');
+    environment.api.state.sessions.clear();
+    environment.api.state.members.anna.password = 'changed';
+    await renewLoan('Der Garten der Stille');
+    await screen.findByText(/^Anmeldung nötig: /);
+
+    await press('Passwort eingeben');
+    await enterText('Passwort', 'changed');
+    await press('Anmelden');
+
+    await screen.findByText('1 Medium bald fällig');
+    expect(screen.queryByText(/Anmeldung nötig/)).toBeNull();
+  });
+
+  test('hides the toast of an earlier renewal when the dialog opens', async () => {
+    await openAccount(await createTestEnvironment(), 'anna');
+    await renewLoan('Der Garten der Stille');
+    await screen.findByText('1 Medium verlängert');
+
+    await press('Alle fälligen auswählen');
+    await press('Verlängern (1)');
+
+    expect(screen.queryByText('1 Medium verlängert')).toBeNull();
   });
 });
 

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useRef } from 'react';
 import { FlatList, RefreshControl, type ListRenderItemInfo } from 'react-native';
 
 import { useDialog } from '../../../components/account/useDialog';
@@ -14,7 +14,7 @@ import {
   type AccountOverview,
 } from '../../../features/accounts/domain/accountOverview';
 import { listFees, sumFeeCents, type OwnedFee } from '../../../features/fees/domain/feeList';
-import { createRenewalStore } from '../../../features/loans/application/renewalStore';
+import { useRenewalStore } from '../../../features/loans/application/useRenewalStore';
 import { listLoans, type OwnedLoan } from '../../../features/loans/domain/loanList';
 import {
   listReservations,
@@ -70,7 +70,7 @@ export function AccountList({ overviews, section }: AccountListProps) {
   const { sync } = useAccountServices();
   const listRef = useRef<FlatList<Row>>(null);
   useScrollToTop(listRef);
-  const [renewalStore] = useState(createRenewalStore);
+  const renewalStore = useRenewalStore(overviews);
   const cancelDialog = useDialog<OwnedReservation>();
   const pauseSheet = useDialog<OwnedReservation>();
   const rows = useMemo(() => listRows(overviews, section), [overviews, section]);
