@@ -30,4 +30,9 @@ const unitProject = {
   transformIgnorePatterns: ['/node_modules/(?!expo/)'],
 };
 
-module.exports = { projects: [unitProject, ...platformProjects], testTimeout: 60_000 };
+module.exports = {
+  projects: [unitProject, ...platformProjects],
+  testTimeout: 60_000,
+  // The default leaves one core idle, so a machine with two would run the files one at a time.
+  maxWorkers: '100%',
+};
