@@ -34,6 +34,16 @@ test('counts what is overdue, due soon or ready across cards', () => {
   expect(countAttentionItems(summarizeAccounts(cards, TODAY))).toBe(3);
 });
 
+test.each([
+  [TODAY, 1],
+  ['2027-02-28', 0],
+])('counts a reservation with the pickup deadline %s as %d ready', (pickupDeadline, expected) => {
+  const reservation = buildReservation({ id: '1', status: 'ready_for_pickup', pickupDeadline });
+  const card = buildOverview({ reservations: buildSection([reservation]) });
+
+  expect(summarizeAccounts([card], TODAY).readyCount).toBe(expected);
+});
+
 test('adds the fees of cards without a rounding error', () => {
   const cards = [buildCard([], 0, '0.10'), buildCard([], 0, '0.20'), buildCard([], 0, '-0.30')];
 

@@ -4,6 +4,7 @@ import { formatCount } from '../../../core/format/numbers';
 import { joinParts } from '../../../core/format/text';
 import { sumFeeCents } from '../../fees/domain/feeList';
 import { getDueClass, type DueClass } from '../../loans/domain/dueDate';
+import { isCollectable } from '../../reservations/domain/reservationList';
 import type { AccountOverview } from './accountOverview';
 
 export interface AccountSummary {
@@ -31,7 +32,7 @@ export function summarizeAccounts(
     loanCount: dueDates.length,
     overdueCount: countLoans('overdue'),
     dueSoonCount: countLoans('due_soon'),
-    readyCount: reservations.filter(({ status }) => status === 'ready_for_pickup').length,
+    readyCount: reservations.filter((reservation) => isCollectable(reservation, today)).length,
     nextDueDate: dueDates[0],
     feeCents: sumFeeCents(overviews),
   };

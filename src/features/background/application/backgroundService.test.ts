@@ -184,6 +184,15 @@ test('is silent about what a card shows when it is added', async () => {
   expect(device.notifications.delivered).toEqual([]);
 });
 
+test('does not call a reservation ready whose pickup deadline has passed', async () => {
+  await launchAndCloseApp();
+  Object.assign(anna.reservations[0], { status: 'ready_for_pickup', pickupDeadline: '2027-02-28' });
+
+  await runBackgroundTask(environment);
+
+  expect(device.notifications.delivered).toEqual([]);
+});
+
 test('is silent when a login fails because of an outage', async () => {
   await launchAndCloseApp();
   api.state.sessions.clear();

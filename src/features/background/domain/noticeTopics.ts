@@ -4,6 +4,7 @@ import { formatCount } from '../../../core/format/numbers';
 import { isPasswordRequired } from '../../accounts/domain/account';
 import type { CardSnapshot, NotificationContext } from '../../reminders/domain/notificationContext';
 import { getReminderTime } from '../../reminders/domain/reminderPlan';
+import { isCollectable } from '../../reservations/domain/reservationList';
 import type { Settings } from '../../settings/domain/settings';
 
 const RENEWAL_BLOCKED_WINDOW_DAYS = 7;
@@ -40,10 +41,10 @@ const reservationReady: NoticeTopic = {
   screen: 'reservations',
   isEnabled: (settings) => settings.notifyReservationReady,
   getHeadline: (count) => `${formatCount(count, 'Vorbestellung', 'Vorbestellungen')} abholbereit`,
-  listSubjects: ({ reservations }) =>
+  listSubjects: ({ reservations }, { now }) =>
     reservations?.map((reservation) => ({
       key: reservation.id,
-      state: reservation.status === 'ready_for_pickup' ? 'reportable' : 'pending',
+      state: isCollectable(reservation, toCalendarDate(now)) ? 'reportable' : 'pending',
       line: describePickup(reservation),
     })) ?? null,
 };

@@ -58,12 +58,18 @@ export function describeReservationStage(reservation: Reservation): string {
   }
 }
 
-/** Returns the text for a reservation that the ILS still holds after its deadline, else null. */
-export function describeMissedPickup(
+/** The ILS can keep the status `ready_for_pickup` after the deadline, until staff clear the shelf. */
+export function isCollectable(
   { status, pickupDeadline }: Reservation,
   today: CalendarDate,
-): string | null {
-  return status === 'ready_for_pickup' && pickupDeadline !== null && pickupDeadline < today
+): boolean {
+  return status === 'ready_for_pickup' && (pickupDeadline === null || pickupDeadline >= today);
+}
+
+/** Returns the text for a reservation that the ILS still holds after its deadline, else null. */
+export function describeMissedPickup(reservation: Reservation, today: CalendarDate): string | null {
+  const { status, pickupDeadline } = reservation;
+  return status === 'ready_for_pickup' && pickupDeadline && !isCollectable(reservation, today)
     ? `Abholfrist endete am ${formatDate(pickupDeadline)}`
     : null;
 }
