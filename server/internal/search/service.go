@@ -14,16 +14,17 @@ const (
 )
 
 // Service finds titles in the index and reads their records from the mirror.
-// Its methods fail with domain.CodeUnavailable until the index is ready.
+// Its methods fail with domain.CodeUnavailable until the index is ready, and under overload.
 type Service struct {
 	index     *Index
 	catalog   domain.CatalogReader
 	proposers []proposer
+	limiter   queryLimiter
 }
 
 // NewService returns a Service for an index that follows catalog.
 func NewService(index *Index, catalog domain.CatalogReader) *Service {
-	return &Service{index: index, catalog: catalog, proposers: newProposers()}
+	return &Service{index: index, catalog: catalog, proposers: newProposers(), limiter: newQueryLimiter()}
 }
 
 // SearchTitles returns one page of hits. A query that matches no title is corrected if possible.
@@ -40,7 +41,7 @@ func (s *Service) SearchTitles(ctx context.Context, request domain.SearchRequest
 		limit:         getHitLimit(request.Page),
 	}
 	var list hitList
-	err := s.index.published.read(func(view *snapshot) (err error) {
+	err := s.readIndex(ctx, func(view *snapshot) (err error) {
 		list, err = view.findCorrectedHits(selection, s.proposers)
 		return err
 	})
@@ -62,7 +63,7 @@ func (s *Service) SearchTitles(ctx context.Context, request domain.SearchRequest
 // ListNewTitles returns one page of the titles by acquisition date, newest first.
 func (s *Service) ListNewTitles(ctx context.Context, page int) (domain.RecordPage, error) {
 	var hits []match
-	err := s.index.published.read(func(view *snapshot) (err error) {
+	err := s.readIndex(ctx, func(view *snapshot) (err error) {
 		hits, err = view.findNewHits(getHitLimit(page))
 		return err
 	})
@@ -70,6 +71,10 @@ func (s *Service) ListNewTitles(ctx context.Context, page int) (domain.RecordPag
 		return domain.RecordPage{}, err
 	}
 	return s.loadPage(ctx, hits, page)
+}
+
+func (s *Service) readIndex(ctx context.Context, use func(*snapshot) error) error {
+	return s.limiter.runQuery(ctx, func() error { return s.index.published.read(use) })
 }
 
 // getHitLimit includes the first hit of the next page, which shows that there is one.

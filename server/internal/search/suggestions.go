@@ -49,7 +49,7 @@ func (s *Service) ListSuggestions(
 			continue
 		}
 		var hits []match
-		err := s.index.published.read(func(view *snapshot) (err error) {
+		err := s.readIndex(ctx, func(view *snapshot) (err error) {
 			hits, err = view.findCompletionHits(parsed, source.field)
 			return err
 		})
