@@ -36,6 +36,8 @@ async function writeScreenshots(
 ) {
   await page.addStyleTag({ content: createSystemBarStyle(phone) });
   await page.mouse.move(0, 0);
+  // Scrolling a target into view can also scroll the document, which a phone does not have.
+  await page.evaluate(() => document.body.scrollIntoView());
   await page.waitForFunction(
     () =>
       document.fonts.status === 'loaded' &&

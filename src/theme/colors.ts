@@ -19,7 +19,7 @@ export const lightColors = {
   errorContainer: '#FDE4E1',
   info: '#1F56B3',
   infoContainer: '#E3EDFD',
-  /** Text on the summary gradient and on generated covers. */
+  /** Text on the summary gradient and on generated covers, and the thumb of a switch. */
   onGradient: '#FFFFFF',
   backdrop: 'rgba(20, 18, 16, 0.5)',
 };

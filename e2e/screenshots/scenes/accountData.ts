@@ -10,7 +10,7 @@ import {
 import { buildMember } from '../../../dev/fake-api/memberData';
 import type { FakeApi } from '../../../dev/fake-api/startFakeApi';
 import { addCards } from '../../harness/accountActions';
-import { press, waitForText } from '../../harness/actions';
+import { getByName, waitForText } from '../../harness/actions';
 import { LONG_TITLE } from './catalogData';
 
 const inDays = (dayCount: number) => addDays('2027-03-01', dayCount);
@@ -130,5 +130,8 @@ export async function showFamily(page: Page, api: FakeApi): Promise<void> {
   await showAnna(page, api);
   await addCards(page, { ...jonas, nickname: 'Jonas' }, { ...mia, nickname: 'Mia' });
   await waitForText(page, 'Keine Ausleihen');
-  await press(page, /^Anna/);
+  // A click can be lost while the chip row scrolls to the new card.
+  await getByName(page, 'button', /^Anna/).press('Enter');
+  await getByName(page, 'button', /^Anna/).blur();
+  await waitForText(page, 'Anna Weber');
 }

@@ -49,7 +49,7 @@ export function SwitchRow({ value, onValueChange, disabled, ...content }: Switch
           disabled && styles.disabled,
         ]}
       >
-        <Animated.View style={[styles.thumb, { backgroundColor: colors.surface }, slideStyle]} />
+        <Animated.View style={[styles.thumb, { backgroundColor: colors.onGradient }, slideStyle]} />
       </View>
     </RowPressable>
   );

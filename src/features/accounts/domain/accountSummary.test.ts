@@ -22,7 +22,7 @@ test.each([
   ['1 Medium überfällig', buildCard(['2027-02-28', '2027-03-02'], 1)],
   ['2 Medien bald fällig', buildCard(['2027-03-01', '2027-03-04'], 1)],
   ['1 Medium abholbereit', buildCard(['2027-03-20'], 1)],
-  ['Zeit bis 10.03.2027', buildCard(['2027-03-20', '2027-03-10'])],
+  ['Nächste Frist: 10.03.2027', buildCard(['2027-03-20', '2027-03-10'])],
   ['Nichts fällig', buildCard([])],
 ])('leads with the most urgent fact: %s', (expected, card) => {
   expect(getSummaryHeadline(summarizeAccounts([card], TODAY))).toBe(expected);

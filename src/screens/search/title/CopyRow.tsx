@@ -35,6 +35,6 @@ export function CopyRow({ copy }: { copy: Copy }) {
 
 const styles = StyleSheet.create({
   text: { flex: 1 },
-  status: { alignItems: 'flex-end', gap: 2, maxWidth: '50%' },
+  status: { alignItems: 'flex-end', gap: 2, maxWidth: '44%' },
   stackedStatus: { alignItems: 'flex-start', gap: 2 },
 });
