@@ -74,7 +74,9 @@ export function getSummaryHeadline(summary: AccountSummary): string {
   if (summary.readyCount > 0) {
     return `${countMedia(summary.readyCount)} abholbereit`;
   }
-  return summary.nextDueDate ? `Nächste Frist: ${formatDate(summary.nextDueDate)}` : 'Nichts fällig';
+  return summary.nextDueDate
+    ? `Nächste Frist: ${formatDate(summary.nextDueDate)}`
+    : 'Nichts fällig';
 }
 
 export function listSummaryFacts({ loanCount, readyCount, feeCents }: AccountSummary): string[] {
