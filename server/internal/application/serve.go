@@ -19,7 +19,7 @@ const (
 	idleTimeout       = 2 * time.Minute
 	// shutdownTimeout outlasts the longest request, so that a write to the ILS is never cut off.
 	shutdownTimeout = 20 * time.Second
-	maxHeaderBytes  = 64 << 10
+	maxHeaderBytes  = 256 << 10
 )
 
 // Serve runs the API, the metrics and the scheduled jobs until ctx ends, and then finishes the open requests.

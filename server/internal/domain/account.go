@@ -45,7 +45,7 @@ type PastLoan struct {
 	ReturnDate Date
 }
 
-// ReservationStage says how far the library has got with an open reservation.
+// ReservationStage is the processing stage of an open reservation.
 type ReservationStage string
 
 // The stages of a reservation. StageInTransit covers every step between the queue and the hold shelf.

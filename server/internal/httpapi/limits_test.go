@@ -3,6 +3,7 @@ package httpapi_test
 import (
 	"bytes"
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -57,4 +58,13 @@ func TestOversizedBodyGets413ThatNamesTheLimit(t *testing.T) {
 	response := server.Post("/auth/login", "", body)
 
 	assert.Contains(t, response.DecodeError(http.StatusRequestEntityTooLarge).Message, "64 KiB")
+}
+
+func TestOversizedURLGets400ThatNamesTheLimit(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t, servertest.Options{})
+
+	response := server.Get("/catalog/availability?titleIds="+strings.Repeat("1", 100_000), "")
+
+	assert.Contains(t, response.DecodeError(http.StatusBadRequest).Message, "48 KiB")
 }

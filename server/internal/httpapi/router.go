@@ -34,7 +34,7 @@ func NewRouter(server *Server) (http.Handler, error) {
 		server.logRequest,
 		gin.CustomRecoveryWithWriter(nil, recoverPanic),
 		newRateLimiter(server.Config.RequestsPerSecond, time.Now).limitRate,
-		limitBodySize,
+		limitRequestSize,
 		limitDuration,
 		dropEmptySearchParameters,
 		server.authenticateRequest,

@@ -46,12 +46,13 @@ func newLocker(config *mysqldriver.Config, sessionTimeout time.Duration) (*Locke
 
 // AcquireLock implements domain.Locker.
 func (l *Locker) AcquireLock(ctx context.Context, name string) (func(), error) {
-	for {
+	for isFirstTry := true; ; isFirstTry = false {
 		release, err := l.TryLock(ctx, name)
 		if err == nil {
 			return release, nil
 		}
-		if ctx.Err() != nil {
+		// If ctx ends during the first try, the database is the cause and no holder has been seen.
+		if ctx.Err() != nil && !isFirstTry {
 			return nil, domain.ErrLockBusy
 		}
 		if !errors.Is(err, domain.ErrLockBusy) {

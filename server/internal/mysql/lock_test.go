@@ -26,7 +26,7 @@ func TestLockExcludesAnotherReplica(t *testing.T) {
 	databaseURL := mysqltest.CreateDatabase(t)
 	holdLock(t.Context(), t, mysqltest.OpenURL(t, databaseURL))
 	replica := mysqltest.OpenURL(t, databaseURL)
-	ctx, cancel := context.WithTimeout(t.Context(), 60*time.Millisecond)
+	ctx, cancel := context.WithTimeout(t.Context(), 2*time.Second)
 	defer cancel()
 
 	_, err := replica.Locker.AcquireLock(ctx, "member:1")
@@ -107,4 +107,15 @@ func TestLockOfLiveHolderOutlastsTheSessionTimeout(t *testing.T) {
 	_, err = locker.AcquireLock(ctx, "member:1")
 
 	assert.ErrorIs(t, err, domain.ErrLockBusy)
+}
+
+func TestTimeoutWithoutAHolderIsNotReportedAsBusy(t *testing.T) {
+	t.Parallel()
+	database := mysqltest.OpenDatabase(t)
+	ctx, cancel := context.WithTimeout(t.Context(), 0)
+	defer cancel()
+
+	_, err := database.Locker.AcquireLock(ctx, "member:1")
+
+	assert.ErrorIs(t, err, context.DeadlineExceeded)
 }

@@ -3,13 +3,14 @@
 package demolibrary
 
 import (
+	"bytes"
 	"cmp"
 	"crypto/rand"
 	"fmt"
 	"io/fs"
 	"time"
 
-	"github.com/goccy/go-yaml"
+	"go.yaml.in/yaml/v3"
 
 	"leselicht/server/dev/fakekoha"
 )
@@ -87,7 +88,9 @@ func readFile[Content any](directory fs.FS, name string) (Content, error) {
 	if err != nil {
 		return content, err
 	}
-	if err := yaml.UnmarshalWithOptions(encoded, &content, yaml.Strict()); err != nil {
+	decoder := yaml.NewDecoder(bytes.NewReader(encoded))
+	decoder.KnownFields(true)
+	if err := decoder.Decode(&content); err != nil {
 		return content, fmt.Errorf("%s: %w", name, err)
 	}
 	return content, nil

@@ -106,17 +106,20 @@ test('signs a card in again with the stored password when the member retries', a
 test.each([
   [429, createErrorReply(429, 'too_many_attempts', 'Zu viele Versuche.')],
   [503, ILS_UNAVAILABLE_REPLY],
-])('tries again at the next refresh after a login that got %d', async (_status, reply) => {
-  const environment = await createRevokedSession();
-  const endFailure = environment.api.fail('createSession', reply);
-  const { getAccount, refresh } = await launchAccounts(environment);
-  expect(getAccount().signInProblem?.kind).toBe('temporary');
-  endFailure();
+])(
+  'tries again at the next refresh after a login that was answered with %d',
+  async (_status, reply) => {
+    const environment = await createRevokedSession();
+    const endFailure = environment.api.fail('createSession', reply);
+    const { getAccount, refresh } = await launchAccounts(environment);
+    expect(getAccount().signInProblem?.kind).toBe('temporary');
+    endFailure();
 
-  await refresh();
+    await refresh();
 
-  expect(getAccount().signInProblem).toBeNull();
-});
+    expect(getAccount().signInProblem).toBeNull();
+  },
+);
 
 test.each<[string, Reply]>([
   ['a proxy that answers 403 with HTML', PROXY_HTML_REPLY],
