@@ -29,7 +29,7 @@ func (a *Application) Serve(ctx context.Context) error {
 		return err
 	}
 	if len(a.Config.TrustedProxies) == 0 {
-		a.Logger.Warn("TRUSTED_PROXIES is empty: behind a proxy, all clients share the login limits of one address")
+		a.Logger.Info("TRUSTED_PROXIES is empty: behind a proxy, all clients share the login limits of one address")
 	}
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.serveHTTP(ctx, "LISTEN_ADDRESS", a.Config.ListenAddress, instance.Handler) })
