@@ -21,11 +21,12 @@ type tokenCache struct {
 
 // getToken returns the cached token, or shares one call of requestToken among concurrent callers.
 func (t *tokenCache) getToken(ctx context.Context, requestToken func(context.Context) (string, error)) (string, error) {
+	if token := t.getCachedToken(); token != "" {
+		return token, nil
+	}
 	results := t.requests.DoChan("token", func() (any, error) {
-		t.mutex.Lock()
-		token := t.token
-		t.mutex.Unlock()
-		if token != "" {
+		// Another request can have finished since the check above.
+		if token := t.getCachedToken(); token != "" {
 			return token, nil
 		}
 		token, err := requestToken(context.WithoutCancel(ctx))
@@ -43,13 +44,18 @@ func (t *tokenCache) getToken(ctx context.Context, requestToken func(context.Con
 	}
 }
 
+func (t *tokenCache) getCachedToken() string {
+	t.mutex.Lock()
+	defer t.mutex.Unlock()
+	return t.token
+}
+
 // invalidateToken discards rejectedToken unless another call has replaced it already.
 func (t *tokenCache) invalidateToken(rejectedToken string) {
 	t.mutex.Lock()
 	defer t.mutex.Unlock()
 	if t.token == rejectedToken {
 		t.token = ""
-		t.requests.Forget("token")
 	}
 }
 
