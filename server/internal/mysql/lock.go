@@ -17,7 +17,7 @@ import (
 
 const (
 	// Lock holders have a pool of their own, so that they can never starve queries.
-	maxLockConnections = 32
+	maxLockConnections = 16
 	lockPollInterval   = 25 * time.Millisecond
 	// unlockTimeout delays a reply if MySQL hangs. After it the connection is closed, which also releases the lock.
 	unlockTimeout = time.Second
