@@ -23,7 +23,7 @@ type Request struct {
 	Path   string
 	Token  string
 	Header http.Header
-	// Body is sent as JSON.
+	// Body is sent as it is if it is a []byte, and as JSON otherwise.
 	Body any
 }
 
@@ -84,8 +84,8 @@ func (c *Client) Get(ctx context.Context, path string) ([]byte, error) {
 }
 
 func (c *Client) buildHTTPRequest(ctx context.Context, request Request) (*http.Request, error) {
-	var body []byte
-	if request.Body != nil {
+	body, isRaw := request.Body.([]byte)
+	if !isRaw && request.Body != nil {
 		var err error
 		if body, err = json.Marshal(request.Body); err != nil {
 			return nil, err

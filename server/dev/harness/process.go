@@ -10,8 +10,6 @@ import (
 	"strconv"
 	"syscall"
 	"time"
-
-	"leselicht/server/internal/servertest"
 )
 
 const (
@@ -42,7 +40,7 @@ type ResourceUsage struct {
 // Process is a started command.
 type Process struct {
 	Command *exec.Cmd
-	output  servertest.LogBuffer
+	output  LogBuffer
 	// usage and err are valid once exited is closed.
 	exited chan struct{}
 	usage  ResourceUsage

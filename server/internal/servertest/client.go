@@ -1,55 +1,47 @@
 package servertest
 
 import (
-	"bytes"
 	"encoding/json"
-	"io"
-	"maps"
 	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"leselicht/server/dev/harness"
 	"leselicht/server/internal/httpapi/api"
 )
 
 // Request is one call to the API.
-type Request struct {
-	Method string
-	Path   string
-	Token  string
-	Header http.Header
-	// Body is sent as it is if it is a []byte, and as JSON otherwise.
-	Body any
-}
+type Request = harness.Request
 
 // Response is a complete reply.
 type Response struct {
-	Status int
-	Header http.Header
-	Body   []byte
-	t      testing.TB
+	harness.Response
+	t testing.TB
 }
 
 // SendRequest sends the request and checks the reply against openapi.yaml. Any goroutine may call it.
 func (s *Server) SendRequest(request Request) Response {
 	s.t.Helper()
-	response, err := s.exchange(request)
+	response, err := s.client.SendRequest(s.t.Context(), request)
+	if err == nil {
+		err = validateResponse(request, response)
+	}
 	assert.NoError(s.t, err, "%s %s", request.Method, request.Path)
-	return response
+	return Response{Response: response, t: s.t}
 }
 
 // Get sends a GET request. token may be empty.
 func (s *Server) Get(path, token string) Response {
 	s.t.Helper()
-	return s.SendRequest(Request{Method: http.MethodGet, Path: path, Token: token})
+	return s.SendRequest(harness.NewGetRequest(path, token))
 }
 
 // Post sends a POST request. token may be empty.
 func (s *Server) Post(path, token string, body any) Response {
 	s.t.Helper()
-	return s.SendRequest(Request{Method: http.MethodPost, Path: path, Token: token, Body: body})
+	return s.SendRequest(harness.NewPostRequest(path, token, body))
 }
 
 // LogIn signs a member in and returns the token.
@@ -75,42 +67,4 @@ func (r Response) DecodeError(expectedStatus int) api.Error {
 	var body api.Error
 	require.NoError(r.t, json.Unmarshal(r.Body, &body))
 	return body
-}
-
-func (s *Server) exchange(request Request) (Response, error) {
-	response := Response{t: s.t}
-	httpRequest, err := s.buildHTTPRequest(request)
-	if err != nil {
-		return response, err
-	}
-	httpResponse, err := http.DefaultClient.Do(httpRequest)
-	if err != nil {
-		return response, err
-	}
-	defer httpResponse.Body.Close()
-	response.Status, response.Header = httpResponse.StatusCode, httpResponse.Header
-	if response.Body, err = io.ReadAll(httpResponse.Body); err != nil {
-		return response, err
-	}
-	return response, validateResponse(httpRequest, response)
-}
-
-func (s *Server) buildHTTPRequest(request Request) (*http.Request, error) {
-	body, isRaw := request.Body.([]byte)
-	if !isRaw && request.Body != nil {
-		var err error
-		if body, err = json.Marshal(request.Body); err != nil {
-			return nil, err
-		}
-	}
-	httpRequest, err := http.NewRequestWithContext(s.t.Context(), request.Method, s.URL+request.Path, bytes.NewReader(body))
-	if err != nil {
-		return nil, err
-	}
-	httpRequest.Header.Set("Content-Type", "application/json")
-	if request.Token != "" {
-		httpRequest.Header.Set("Authorization", "Bearer "+request.Token)
-	}
-	maps.Copy(httpRequest.Header, request.Header)
-	return httpRequest, nil
 }

@@ -12,6 +12,8 @@ import (
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/getkin/kin-openapi/routers/gorillamux"
+
+	"leselicht/server/dev/harness"
 )
 
 var loadContract = sync.OnceValues(func() (routers.Router, error) {
@@ -25,7 +27,11 @@ var loadContract = sync.OnceValues(func() (routers.Router, error) {
 })
 
 // validateResponse checks a reply against its route in openapi.yaml. A route that is not there must answer 404.
-func validateResponse(request *http.Request, response Response) error {
+func validateResponse(sent Request, response harness.Response) error {
+	request, err := http.NewRequest(sent.Method, sent.Path, nil)
+	if err != nil {
+		return err
+	}
 	contract, err := loadContract()
 	if err != nil {
 		return err

@@ -12,6 +12,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"leselicht/server/dev/harness"
 	"leselicht/server/internal/application"
 	"leselicht/server/internal/config"
 	"leselicht/server/internal/mysql/mysqltest"
@@ -31,8 +32,9 @@ type Server struct {
 	Application *application.Application
 	Instance    *application.Instance
 	// Log holds everything that the instance has logged.
-	Log *LogBuffer
-	t   testing.TB
+	Log    *harness.LogBuffer
+	client *harness.Client
+	t      testing.TB
 }
 
 // Start starts an instance and stops it after the test.
@@ -43,7 +45,7 @@ func Start(t testing.TB, options Options) *Server {
 	if options.Now == nil {
 		options.Now = time.Now
 	}
-	log := &LogBuffer{}
+	log := &harness.LogBuffer{}
 	logger := slog.New(slog.NewJSONHandler(log, &slog.HandlerOptions{Level: slog.LevelDebug}))
 	app, err := application.Open(t.Context(), configuration, logger, options.Now)
 	require.NoError(t, err)
@@ -54,7 +56,8 @@ func Start(t testing.TB, options Options) *Server {
 	t.Cleanup(func() { require.NoError(t, instance.Close()) })
 	httpServer := httptest.NewServer(instance.Handler)
 	t.Cleanup(httpServer.Close)
-	return &Server{URL: httpServer.URL, Application: app, Instance: instance, Log: log, t: t}
+	client := harness.NewClient(httpServer.Listener.Addr().String())
+	return &Server{URL: httpServer.URL, Application: app, Instance: instance, Log: log, client: client, t: t}
 }
 
 // NewKohaEnvironment returns the variables for a Koha whose API and web catalog share kohaURL.
